@@ -1,0 +1,1 @@
+export const TOPIC_TITLE_MAX_LENGTH = 150;
