@@ -1,0 +1,49 @@
+import type { SkipReason } from '@/modules/courses/model/syllabus/types';
+
+/** What a section holds: topics, or lines to skip for the given reason. */
+export type SectionKind = 'topics' | SkipReason;
+
+const TITLE_MAX_LENGTH = 60;
+const WORD_SEPARATOR = /[\s:&/,.()–-]+/;
+
+const SECTION_KEYWORDS: { kind: SectionKind; keyword: RegExp }[] = [
+  { kind: 'objective_section', keyword: /^(?:objective|outcome|goal|aim)s?$/ },
+  { kind: 'reference_section', keyword: /^(?:book|textbook|reference|reading)s?$/ },
+  { kind: 'reference_section', keyword: /^(?:bibliography|resources|materials)$/ },
+  { kind: 'course_details', keyword: /^(?:description|information|rationale|prerequisites?)$/ },
+  { kind: 'course_details', keyword: /^(?:assessments?|evaluation|examination|grading)$/ },
+  { kind: 'course_details', keyword: /^(?:activities|assignments|homework|deliverables)$/ },
+  { kind: 'course_details', keyword: /^(?:instructors?|attendance|policy|policies)$/ },
+  { kind: 'topics', keyword: /^(?:syllabus|curriculum|contents?|outline)$/ },
+  { kind: 'topics', keyword: /^(?:topics?|subjects|schedule)$/ },
+];
+
+/** Words that can accompany a keyword without making the title a topic. */
+const QUALIFIERS = [
+  /^(?:course|student|learning|weekly|text)$/,
+  /^(?:suggested|recommended|required|intended|expected)$/,
+  /^(?:additional|further|detailed|tentative|key|covered)$/,
+  /^(?:scheme|methods|breakdown|scale|criteria|list|table)$/,
+  /^(?:of|the|and)$/,
+];
+
+/**
+ * Classifies a title that consists only of section keywords and qualifiers, so "Reference Books"
+ * is a section title and "Object references" is not.
+ */
+export function classifySectionTitle(title: string): SectionKind | null {
+  if (title.length > TITLE_MAX_LENGTH) {
+    return null;
+  }
+  const kinds = title
+    .toLowerCase()
+    .replace('(s)', 's')
+    .split(WORD_SEPARATOR)
+    .filter((word) => word !== '' && !QUALIFIERS.some((qualifier) => qualifier.test(word)))
+    .map(classifyKeyword);
+  return kinds.includes(null) ? null : (kinds[0] ?? null);
+}
+
+function classifyKeyword(word: string): SectionKind | null {
+  return SECTION_KEYWORDS.find(({ keyword }) => keyword.test(word))?.kind ?? null;
+}
