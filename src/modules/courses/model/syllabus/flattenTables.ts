@@ -4,41 +4,44 @@ import {
   matchListNumber,
   matchUnitLabel,
 } from '@/modules/courses/model/syllabus/markers';
+import { CELL_LINE_BREAK } from '@/modules/courses/model/syllabus/normalizeLines';
 import { hasLetter, hasLetterOrDigit } from '@/modules/courses/model/syllabus/textMetrics';
 import type { SourceLine } from '@/modules/courses/model/syllabus/types';
 
 type TableRow = string[];
 
 const TABLE_MIN_ROW_COUNT = 2;
-const TOPIC_HEADER = /^(?:\w+[ -])?(?:topic(?:s|\(s\))?|contents?)(?: covered| name)?$/i;
-const TITLE_HEADER = /^(?:\w+ )?title$/i;
+const HEADER_QUALIFIER = /^(?:course|unit|module|chapter|lecture|lesson) | (?:covered|name)$/gi;
+const TOPIC_HEADER = /^(?:topic|content)(?:s|\(s\))?$/i;
+const TITLE_HEADER = /^title$/i;
 const DELIMITER_CELL = /^:?-+:?$/;
-const CELL_LINE_BREAK = /<br ?\/?>/i;
+const HTML_LINE_BREAK = /<br ?\/?>/gi;
 const MONTH = /\b(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)/i;
 const WORD_WITH_DAY = /^(?:\d{1,2}[ -][a-z]{3,9}|[a-z]{3,9}\.? \d{1,2})(?:,?[ -]\d{2,4})?$/i;
 
 /** Replaces each row of a Markdown or tab-separated table with bullet items for its topic cell. */
 export function flattenTables(lines: string[]): SourceLine[] {
   return groupTableLines(lines).flatMap((group) =>
-    group.length >= TABLE_MIN_ROW_COUNT
+    group.filter(isTableRow).length >= TABLE_MIN_ROW_COUNT
       ? flattenTable(group.map(splitCells))
-      : group.map((text) => ({ text, skipReason: null })),
+      : group
+          .flatMap((line) => line.split(CELL_LINE_BREAK))
+          .map((text) => ({ text, skipReason: null })),
   );
 }
 
-/** Consecutive table rows share a group; any other line is a group of one. */
+/** Table rows, with any blank lines among them, share a group; any other line is a group of one. */
 function groupTableLines(lines: string[]): string[][] {
   const groups: string[][] = [];
-  let isInTable = false;
+  let table: string[] = [];
   for (const line of lines) {
-    // A spreadsheet row with one filled cell ends in the tabs of its empty cells.
-    const isRow: boolean = isTableRow(line) || (isInTable && line.endsWith('\t'));
-    if (isRow && isInTable) {
-      groups.at(-1)?.push(line);
+    if (table.length > 0 && (isTableRow(line) || isSparseRow(line))) {
+      table.push(line);
     } else {
-      groups.push([line]);
+      const group = [line];
+      groups.push(group);
+      table = isTableRow(line) ? group : [];
     }
-    isInTable = isRow;
   }
   return groups;
 }
@@ -52,27 +55,43 @@ function isTableRow(line: string): boolean {
   return listMarker === null || listMarker.text.includes('\t');
 }
 
+/** An empty row, or a spreadsheet row whose only filled cell is beside empty ones. */
+function isSparseRow(line: string): boolean {
+  return line.trim() === '' || line.startsWith('\t') || line.endsWith('\t');
+}
+
 function splitCells(line: string): TableRow {
   const delimiter = line.trimStart().startsWith('|') ? '|' : '\t';
   return line.split(delimiter).map((cell) => cell.trim());
 }
 
 function flattenTable(rows: TableRow[]): SourceLine[] {
-  const topicIndex = findTopicColumnIndex(rows[0] ?? []);
-  return rows.flatMap((row, index): SourceLine[] => {
-    const isHeader = (index === 0 && topicIndex >= 0) || isDelimiterRow(rows[index + 1] ?? []);
-    const topicCell = (topicIndex >= 0 ? row[topicIndex] : row.find(isTopicCell)) ?? '';
-    const topics = topicCell.split(CELL_LINE_BREAK).filter(hasLetterOrDigit);
-    if (isHeader || topics.length === 0) {
-      return [{ text: row.filter(hasLetterOrDigit).join(', '), skipReason: 'table_details' }];
+  let topicIndex = -1;
+  return rows.flatMap((row, index) => {
+    const headerTopicIndex = findTopicColumnIndex(row);
+    if (headerTopicIndex >= 0 || isDelimiterRow(rows[index + 1] ?? [])) {
+      topicIndex = headerTopicIndex;
+      return skipRow(row);
     }
-    return topics.map((topic) => ({ text: `• ${topic}`, skipReason: null }));
+    const topicCell = (topicIndex >= 0 ? row[topicIndex] : row.find(isTopicCell)) ?? '';
+    const topics = topicCell
+      .replace(HTML_LINE_BREAK, CELL_LINE_BREAK)
+      .split(CELL_LINE_BREAK)
+      .filter(hasLetterOrDigit);
+    return topics.length > 0
+      ? topics.map((topic) => ({ text: `• ${topic}`, skipReason: null }))
+      : skipRow(row);
   });
 }
 
-function findTopicColumnIndex(header: TableRow): number {
-  const index = header.findIndex((cell) => TOPIC_HEADER.test(cell));
-  return index >= 0 ? index : header.findIndex((cell) => TITLE_HEADER.test(cell));
+function skipRow(row: TableRow): SourceLine {
+  return { text: row.filter(hasLetterOrDigit).join(', '), skipReason: 'table_details' };
+}
+
+function findTopicColumnIndex(row: TableRow): number {
+  const columnNames = row.map((cell) => cell.replace(HEADER_QUALIFIER, ''));
+  const index = columnNames.findIndex((name) => TOPIC_HEADER.test(name));
+  return index >= 0 ? index : columnNames.findIndex((name) => TITLE_HEADER.test(name));
 }
 
 function isDelimiterRow(row: TableRow): boolean {
