@@ -1,0 +1,18 @@
+import { classifySectionTitle } from '@/modules/courses/model/syllabus/classifySectionTitle';
+
+test.each([
+  ['Course Learning Outcomes:', 'objective_section'],
+  ['TEXT BOOK(S)', 'reference_section'],
+  ['Textbooks and References', 'reference_section'],
+  ['Evaluation Scheme', 'course_details'],
+  ['Detailed Contents', 'topics'],
+])('classifies %j as %s', (title, expected) => {
+  expect(classifySectionTitle(title)).toBe(expected);
+});
+
+test.each(['Object references', 'Duplicate content', 'Methods', ''])(
+  'returns null for %j',
+  (title) => {
+    expect(classifySectionTitle(title)).toBeNull();
+  },
+);

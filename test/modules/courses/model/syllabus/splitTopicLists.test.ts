@@ -1,0 +1,30 @@
+import { markParagraphs } from '@/modules/courses/model/syllabus/markParagraphs';
+import { splitTopicLists } from '@/modules/courses/model/syllabus/splitTopicLists';
+import { createOutline, getTexts } from '@test/modules/courses/model/syllabus/outlineFixtures';
+
+function splitText(text: string): string[] {
+  return getTexts(splitTopicLists(markParagraphs(createOutline(text))));
+}
+
+test.each([
+  ['splits at commas and semicolons', 'A, B; C', ['A', 'B', 'C']],
+  ['keeps commas between dashes', 'A – B, C – D', ['A', 'B, C', 'D']],
+  [
+    'keeps dashes among many commas',
+    'A - B, C - D, E, F, G, H',
+    ['A - B', 'C - D', 'E', 'F', 'G', 'H'],
+  ],
+  ['splits between sentences', 'A, B, C. D', ['A', 'B', 'C', 'D']],
+  ['strips a leading conjunction', 'A, B, and C', ['A', 'B', 'C']],
+  ['drops "etc."', 'A, B, etc.', ['A', 'B']],
+  ['keeps a short item whole', '- A, B, C', ['A, B, C']],
+  ['keeps a short unit title whole', 'Unit 1: A, B, C', ['A, B, C']],
+])('%s', (_, text, expected) => {
+  expect(splitText(text)).toEqual(expected);
+});
+
+test('splits an item that is too long for a title', () => {
+  const title = 'A'.repeat(80);
+
+  expect(splitText(`- ${title}, ${title}`)).toEqual([title, title]);
+});
