@@ -22,8 +22,8 @@ const SECTION_KEYWORDS: { kind: SectionKind; keyword: RegExp }[] = [
 const QUALIFIERS = [
   /^(?:course|student|learning|weekly|text)$/,
   /^(?:suggested|recommended|required|intended|expected)$/,
-  /^(?:additional|further|detailed|tentative|key|covered)$/,
-  /^(?:scheme|methods|breakdown|scale|criteria|list|table)$/,
+  /^(?:additional|further|detailed|tentative|covered)$/,
+  /^(?:scheme|methods|breakdown|scale|criteria|table)$/,
   /^(?:of|the|and)$/,
 ];
 

@@ -2,7 +2,8 @@ export const SEMICOLON = /[;；]/g;
 /** Excludes a comma between digits, as in "10,000". */
 export const COMMA = /(?<!\p{Nd})[,，、،]|[,，、،](?!\p{Nd})/gu;
 /** Excludes the hyphens in "On-page", "ls -l" and "single- and multi-user". */
-export const DASH = / [–—]|[–—] | - |(?: -|- )(?=\p{Lu})/gu;
+export const DASH = / [–—]|[–—] | - | -(?=\p{Lu})|- (?!and |or |to |& )/gu;
+export const HYPHEN = /-/g;
 export const SENTENCE_END = /[।。]|\.(?<!\b(?:[Vv]s|e\.g|i\.e)\.) (?=\p{Lu})/gu;
 
 const INNERMOST_BRACKETS = /\([^()]*\)|\[[^[\]]*\]/g;

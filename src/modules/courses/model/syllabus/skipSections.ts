@@ -7,6 +7,8 @@ import type { OutlineLine, SkipReason } from '@/modules/courses/model/syllabus/t
 type Section = { skipReason: SkipReason; firstItem: OutlineLine | null };
 
 const SINGLE_MIXED_CASE_WORD = /^[A-Za-z][a-z]+$/;
+// Alone and without a colon, these are topics of Android, analytics and security courses.
+const TOPIC_TERM = /^(?:activities|goals|policies|information|evaluation)$/i;
 const OBJECTIVES_INTRODUCTION = /\bable to ?:?-?$/i;
 
 /** Skips section titles, and the lines of sections that hold no topics, such as "Text Books". */
@@ -30,6 +32,9 @@ export function skipSections(lines: OutlineLine[]): OutlineLine[] {
 }
 
 function classifyLine(line: OutlineLine, next: OutlineLine | undefined): SectionKind | null {
+  if (TOPIC_TERM.test(line.text)) {
+    return null;
+  }
   if (line.kind === 'heading') {
     return classifySectionTitle(line.text);
   }

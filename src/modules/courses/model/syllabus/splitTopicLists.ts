@@ -3,6 +3,7 @@ import {
   COMMA,
   countSeparators,
   DASH,
+  HYPHEN,
   SEMICOLON,
   SENTENCE_END,
   splitAtSeparator,
@@ -17,6 +18,8 @@ const LEADING_CONJUNCTION = /^(?:[Aa]nd|or) /;
 const FINAL_ETC = /(?:^| )etc\.?$/i;
 /** Above this ratio the commas separate the topics and the dashes are inside them. */
 const MAX_COMMAS_PER_DASH = 2;
+/** Fewer hyphens are assumed to be inside words, as in "on-page". */
+const SEPARATING_HYPHEN_MIN_COUNT = 4;
 
 /** Replaces each line that lists several topics with one line per topic. */
 export function splitTopicLists(lines: OutlineLine[]): OutlineLine[] {
@@ -39,11 +42,19 @@ function splitTopics(text: string): string[] {
   return splitAtSeparator(text, SENTENCE_END)
     .flatMap((part) => splitAtSeparator(part, SEMICOLON))
     .flatMap((part) => splitAtSeparator(part, separator))
-    .flatMap((part) =>
-      part.length > TOPIC_TITLE_MAX_LENGTH ? splitAtSeparator(part, COMMA) : part,
-    )
+    .flatMap(splitOverlongTopic)
     .map((part) => part.trim().replace(LEADING_CONJUNCTION, '').replace(FINAL_ETC, ''))
     .filter(hasLetterOrDigit);
+}
+
+function splitOverlongTopic(text: string): string[] {
+  if (text.length <= TOPIC_TITLE_MAX_LENGTH) {
+    return [text];
+  }
+  const hyphenCount = countSeparators(text, [HYPHEN]);
+  const isHyphenSeparated =
+    hyphenCount >= SEPARATING_HYPHEN_MIN_COUNT && hyphenCount > countSeparators(text, [COMMA]);
+  return splitAtSeparator(text, isHyphenSeparated ? HYPHEN : COMMA);
 }
 
 /** Semicolons count as dashes: both leave commas inside the topics. */

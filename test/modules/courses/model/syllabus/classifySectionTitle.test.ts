@@ -10,7 +10,7 @@ test.each([
   expect(classifySectionTitle(title)).toBe(expected);
 });
 
-test.each(['Object references', 'Duplicate content', 'Methods', ''])(
+test.each(['Object references', 'Duplicate content', 'Description list', 'Methods', ''])(
   'returns null for %j',
   (title) => {
     expect(classifySectionTitle(title)).toBeNull();

@@ -22,6 +22,10 @@ test.each([
   expect(splitAtSeparator(text, separator)).toEqual([text]);
 });
 
+test('splits at a hyphen and a space before lower case', () => {
+  expect(splitAtSeparator('Paging- swapping', DASH)).toEqual(['Paging', 'swapping']);
+});
+
 test('splits after a bracket that is never closed', () => {
   expect(splitAtSeparator('A (B,C', COMMA)).toEqual(['A (B', 'C']);
 });

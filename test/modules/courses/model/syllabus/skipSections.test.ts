@@ -30,6 +30,6 @@ test('skips a contents title as a heading', () => {
   expect(findSkipReasons('Syllabus', 'DNS')).toEqual(['heading', null]);
 });
 
-test.each(['References', '3. References'])('keeps %j as a topic', (text) => {
+test.each(['References', '3. References', '## Activities'])('keeps %j as a topic', (text) => {
   expect(findSkipReasons(text, 'Classes')).toEqual([null, null]);
 });

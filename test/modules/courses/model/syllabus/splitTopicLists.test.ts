@@ -28,3 +28,15 @@ test('splits an item that is too long for a title', () => {
 
   expect(splitText(`- ${title}, ${title}`)).toEqual([title, title]);
 });
+
+test('splits an overlong topic at bare hyphens when it has many', () => {
+  const titles = Array.from({ length: 5 }, () => 'a'.repeat(40));
+
+  expect(splitText(titles.join('-'))).toEqual(titles);
+});
+
+test('keeps an overlong topic whole when it has few hyphens', () => {
+  const title = `On-page and off-page ${'a'.repeat(150)}`;
+
+  expect(splitText(title)).toEqual([title]);
+});
