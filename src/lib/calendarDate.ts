@@ -12,7 +12,8 @@ export type CalendarDate = string;
 export type DateRange = { start: CalendarDate; end: CalendarDate };
 
 const DATE_FORMAT = 'YYYY-MM-DD';
-const DATE_PATTERN = /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])$/;
+/** Requires a year from 1000, because dayjs parses years 0 to 99 as 1900 to 1999. */
+const DATE_PATTERN = /^[1-9]\d{3}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])$/;
 const SHORTEST_MONTH_DAY_COUNT = 28;
 
 /** Runs for each stored date at launch, so it avoids the cost of creating a Dayjs object. */

@@ -2,6 +2,8 @@ export type TextSegment = { text: string; isMatch: boolean };
 
 const ACCENTED_LATIN_LETTER = /[\u00C0-\u024F\u1E00-\u1EFF]/g;
 const WHITESPACE = /\s+/;
+const MICRO_SIGN = '\u00B5';
+const GREEK_SMALL_MU = '\u03BC';
 
 /**
  * Removes case in every script, and accents from Latin letters. Each index in the result is also
@@ -13,7 +15,8 @@ export function foldText(text: string): string {
     .replace(ACCENTED_LATIN_LETTER, (letter) => letter.normalize('NFD').charAt(0))
     .toLowerCase()
     .replaceAll('ς', 'σ')
-    .replaceAll('ı', 'i');
+    .replaceAll('ı', 'i')
+    .replaceAll(MICRO_SIGN, GREEK_SMALL_MU);
 }
 
 export function parseSearchTerms(query: string): string[] {
