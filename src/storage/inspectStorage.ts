@@ -10,6 +10,7 @@ import { DEFAULT_SETTINGS, isSettings, SCHEMA_VERSION, type Settings } from '@/d
 import { isStudySession } from '@/domain/studySession';
 import { isTimetableSlot } from '@/domain/timetableSlot';
 import { isTopic } from '@/domain/topic';
+import { isIntegerInRange, isObject } from '@/lib/typeGuards';
 import { readJson, readStringArray } from '@/storage/jsonStorage';
 import type { KeyValueStorage } from '@/storage/KeyValueStorage';
 import { readCollection } from '@/storage/readCollection';
@@ -79,6 +80,15 @@ function inspectCollections(storage: KeyValueStorage): {
       missingCourseIds.size > 0 ? removeCourses(collections, missingCourseIds) : collections,
     corruptions: results.filter((result) => result.invalidCount !== 0 || result.orphanCount > 0),
   };
+}
+
+export function hasNewerSchema(storage: KeyValueStorage): boolean {
+  const settings = readJson(storage, 'settings');
+  const versions = [
+    readJson(storage, 'schemaVersion'),
+    isObject(settings) ? settings.schemaVersion : undefined,
+  ];
+  return versions.some((version) => isIntegerInRange(version, SCHEMA_VERSION + 1, Infinity));
 }
 
 /** Reads and validates the critical keys. Writes nothing. */

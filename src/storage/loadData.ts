@@ -1,11 +1,9 @@
 import { DEPENDENT_KEYS, type Collections } from '@/domain/collections';
 import { isDraftSaved, isNoteDraft, type NoteDraft } from '@/domain/noteDraft';
 import { DEFAULT_PREFERENCES, isPreferences, type Preferences } from '@/domain/preferences';
-import { SCHEMA_VERSION } from '@/domain/settings';
 import { isStudyTimer, isTimerSaved, type StudyTimer } from '@/domain/studyTimer';
-import { isIntegerInRange, isObject } from '@/lib/typeGuards';
 import { finishCourseDeletion } from '@/storage/courseDeletion';
-import { inspectStorage, type StorageReport } from '@/storage/inspectStorage';
+import { hasNewerSchema, inspectStorage, type StorageReport } from '@/storage/inspectStorage';
 import { readJson, tryWrite } from '@/storage/jsonStorage';
 import type { KeyValueStorage } from '@/storage/KeyValueStorage';
 import { backUpCorruptKeys } from '@/storage/recovery';
@@ -15,15 +13,6 @@ export type LoadResult =
   | { status: 'loaded'; data: StoredData }
   | { status: 'corrupt'; report: StorageReport; preferences: Preferences }
   | { status: 'newer_version' };
-
-function hasNewerSchema(storage: KeyValueStorage): boolean {
-  const settings = readJson(storage, 'settings');
-  const versions = [
-    readJson(storage, 'schemaVersion'),
-    isObject(settings) ? settings.schemaVersion : undefined,
-  ];
-  return versions.some((version) => isIntegerInRange(version, SCHEMA_VERSION + 1, Infinity));
-}
 
 function readPreferences(storage: KeyValueStorage): Preferences {
   const preferences = readJson(storage, 'preferences');
