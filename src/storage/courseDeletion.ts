@@ -4,18 +4,38 @@ import type { KeyValueStorage } from '@/storage/KeyValueStorage';
 
 type CourseDeletion = { courseId: string; previous: Collections; next: Collections };
 
+function writeCleanup(
+  storage: KeyValueStorage,
+  collections: Collections,
+  staleKeys: readonly (keyof Collections)[],
+): void {
+  for (const key of staleKeys) {
+    writeJson(storage, key, collections[key]);
+  }
+  writeJson(storage, 'deletedCourseIds', null);
+}
+
 /** Rewrites `staleKeys`. On failure `deletedCourseIds` remains, and the next launch retries. */
 export function finishCourseDeletion(
   storage: KeyValueStorage,
   collections: Collections,
   staleKeys: readonly (keyof Collections)[],
 ): void {
-  tryWrite(() => {
-    for (const key of staleKeys) {
-      writeJson(storage, key, collections[key]);
-    }
-    writeJson(storage, 'deletedCourseIds', null);
-  });
+  tryWrite(() => writeCleanup(storage, collections, staleKeys));
+}
+
+/**
+ * Finishes any pending deletion of `courseId`, so that a course saved with that ID does not regain
+ * the deleted records. Throws if a write fails.
+ */
+export function releaseCourseId(
+  storage: KeyValueStorage,
+  collections: Collections,
+  courseId: string,
+): void {
+  if (readStringArray(storage, 'deletedCourseIds').includes(courseId)) {
+    writeCleanup(storage, collections, DEPENDENT_KEYS);
+  }
 }
 
 /**

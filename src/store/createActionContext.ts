@@ -20,6 +20,11 @@ export type ActionContext = StoreDependencies & {
   commitChanges: (changes: Partial<StoreState>, write: () => void) => ActionResult;
   /** `commitChanges` for one key. */
   commitValue: <Key extends keyof StoredData>(key: Key, value: StoredData[Key]) => ActionResult;
+  /**
+   * Deletes `key` if it is stored although its state is null. Loading ignores such a stale value
+   * only while its record exists, so call this before removing records. Throws if the write fails.
+   */
+  deleteStaleKey: (key: 'timer' | 'noteDraft') => void;
   /** If `result` is saved, shows `message` with an Undo button. Returns `result`. */
   offerUndo: (result: ActionResult, message: string, undo: () => ActionResult) => ActionResult;
 };
@@ -47,6 +52,12 @@ export function createActionContext(
     return commitChanges({ [key]: value }, () => writeJson(dependencies.storage, key, value));
   }
 
+  function deleteStaleKey(key: 'timer' | 'noteDraft'): void {
+    if (getState()[key] === null && dependencies.storage.get(key) !== undefined) {
+      dependencies.storage.delete(key);
+    }
+  }
+
   function offerUndo(
     result: ActionResult,
     message: string,
@@ -72,5 +83,13 @@ export function createActionContext(
     return result;
   }
 
-  return { ...dependencies, getState, setState, commitChanges, commitValue, offerUndo };
+  return {
+    ...dependencies,
+    getState,
+    setState,
+    commitChanges,
+    commitValue,
+    deleteStaleKey,
+    offerUndo,
+  };
 }

@@ -1,9 +1,16 @@
 import { removeCourses } from '@/domain/collections';
-import { normalizeCourse, validateCourse, type Course, type CourseInput } from '@/domain/course';
+import {
+  normalizeCourse,
+  validateCourse,
+  validateCourseId,
+  type Course,
+  type CourseInput,
+} from '@/domain/course';
 import { hasErrors } from '@/domain/validation';
 import { findById, upsertRecord } from '@/lib/records';
 import { getCurrentTimestamp } from '@/lib/timestamp';
-import { writeCourseDeletion } from '@/storage/courseDeletion';
+import { releaseCourseId, writeCourseDeletion } from '@/storage/courseDeletion';
+import { writeJson } from '@/storage/jsonStorage';
 import type { ActionContext } from '@/store/createActionContext';
 import type { ActionResult } from '@/store/storeTypes';
 
@@ -16,7 +23,7 @@ export type CourseActions = {
 };
 
 export function createCourseActions(context: ActionContext): CourseActions {
-  const { storage, getState, commitChanges, commitValue, offerUndo } = context;
+  const { storage, getState, commitChanges, commitValue, deleteStaleKey, offerUndo } = context;
 
   function saveCourse(courseId: string, input: CourseInput): ActionResult {
     const { courses } = getState();
@@ -33,7 +40,11 @@ export function createCourseActions(context: ActionContext): CourseActions {
       createdAt: existingCourse?.createdAt ?? now,
       updatedAt: now,
     };
-    return commitValue('courses', upsertRecord(courses, course));
+    const nextCourses = upsertRecord(courses, course);
+    return commitChanges({ courses: nextCourses }, () => {
+      releaseCourseId(storage, getState(), courseId);
+      writeJson(storage, 'courses', nextCourses);
+    });
   }
 
   function setCourseArchived(courseId: string, isArchived: boolean): ActionResult {
@@ -51,9 +62,14 @@ export function createCourseActions(context: ActionContext): CourseActions {
     return setCourseArchived(courseId, false);
   }
 
+  function revertArchive(courseId: string): ActionResult {
+    const errors = { courseId: validateCourseId(courseId, getState().courses) };
+    return hasErrors(errors) ? { status: 'invalid', errors } : restoreCourse(courseId);
+  }
+
   function archiveCourse(courseId: string): ActionResult {
     const result = setCourseArchived(courseId, true);
-    return offerUndo(result, 'Course archived', () => restoreCourse(courseId));
+    return offerUndo(result, 'Course archived', () => revertArchive(courseId));
   }
 
   function deleteCourse(courseId: string): ActionResult {
@@ -62,7 +78,10 @@ export function createCourseActions(context: ActionContext): CourseActions {
       return { status: 'not_found' };
     }
     const next = removeCourses(previous, new Set([courseId]));
-    return commitChanges(next, () => writeCourseDeletion(storage, { courseId, previous, next }));
+    return commitChanges(next, () => {
+      deleteStaleKey('noteDraft');
+      writeCourseDeletion(storage, { courseId, previous, next });
+    });
   }
 
   return { saveCourse, archiveCourse, restoreCourse, deleteCourse };

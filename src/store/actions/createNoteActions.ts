@@ -1,5 +1,5 @@
 import { normalizeNote, validateNote, type Note, type NoteInput } from '@/domain/note';
-import type { NoteDraft } from '@/domain/noteDraft';
+import { isDraftSaved, type NoteDraft } from '@/domain/noteDraft';
 import { hasErrors } from '@/domain/validation';
 import { findById, insertRecord, removeRecord, upsertRecord } from '@/lib/records';
 import { getCurrentTimestamp } from '@/lib/timestamp';
@@ -11,12 +11,15 @@ export type NoteActions = {
   /** Creates the note, or updates it if `noteId` exists, and clears its draft. */
   saveNote: (noteId: string, input: NoteInput) => ActionResult;
   deleteNote: (noteId: string) => ActionResult;
+  /** Replaces the stored draft. Rejects a draft whose note was saved after editing began. */
   saveNoteDraft: (draft: NoteDraft) => ActionResult;
   discardNoteDraft: () => ActionResult;
 };
 
+const NEWER_VERSION_MESSAGE = 'A newer version of this note is saved';
+
 export function createNoteActions(context: ActionContext): NoteActions {
-  const { storage, getState, commitChanges, commitValue, offerUndo } = context;
+  const { storage, getState, commitChanges, commitValue, deleteStaleKey, offerUndo } = context;
 
   function saveNote(noteId: string, input: NoteInput): ActionResult {
     const { courses, notes, noteDraft } = getState();
@@ -39,35 +42,51 @@ export function createNoteActions(context: ActionContext): NoteActions {
   }
 
   function restoreNote(note: Note, index: number): ActionResult {
-    const { courses, notes } = getState();
+    const { courses, notes, noteDraft } = getState();
     const errors = validateNote(note, courses);
     if (hasErrors(errors)) {
       return { status: 'invalid', errors };
     }
     // Saving a draft of the deleted note creates its ID again.
     if (findById(notes, note.id)) {
-      return { status: 'invalid', errors: { id: 'A newer version of this note is saved' } };
+      return { status: 'invalid', errors: { id: NEWER_VERSION_MESSAGE } };
+    }
+    // A draft begun after the deletion would load as stale unless it is based on the restored note.
+    if (noteDraft && isDraftSaved(noteDraft, [note])) {
+      const result = commitValue('noteDraft', { ...noteDraft, baseUpdatedAt: note.updatedAt });
+      if (result.status !== 'saved') {
+        return result;
+      }
     }
     return commitValue('notes', insertRecord(notes, note, index));
   }
 
   function deleteNote(noteId: string): ActionResult {
-    const { notes, noteDraft } = getState();
+    const { notes } = getState();
     const note = findById(notes, noteId);
     if (!note) {
       return { status: 'not_found' };
     }
     const nextNotes = removeRecord(notes, note);
     const result = commitChanges({ notes: nextNotes }, () => {
-      // Overwrites any draft that `saveNote` failed to remove, which would otherwise load again.
-      writeJson(storage, 'noteDraft', noteDraft);
+      deleteStaleKey('noteDraft');
       writeJson(storage, 'notes', nextNotes);
     });
     return offerUndo(result, 'Note deleted', () => restoreNote(note, notes.indexOf(note)));
   }
 
   function saveNoteDraft(draft: NoteDraft): ActionResult {
-    return commitValue('noteDraft', draft);
+    const { notes, noteDraft, toast } = getState();
+    // A continued draft keeps `baseUpdatedAt`, so it stays valid when Undo restores its note.
+    const nextDraft =
+      noteDraft?.noteId === draft.noteId ? { ...noteDraft, input: draft.input } : draft;
+    if (isDraftSaved(nextDraft, notes)) {
+      return { status: 'invalid', errors: { noteId: NEWER_VERSION_MESSAGE } };
+    }
+    // Keeps `toast`, because an autosave must not hide the failure of `saveNote`.
+    return commitChanges({ noteDraft: nextDraft, toast }, () =>
+      writeJson(storage, 'noteDraft', nextDraft),
+    );
   }
 
   function discardNoteDraft(): ActionResult {

@@ -21,7 +21,8 @@ export type SessionActions = {
 };
 
 export function createSessionActions(context: ActionContext): SessionActions {
-  const { storage, getState, setState, commitChanges, commitValue, offerUndo } = context;
+  const { storage, getState, setState, commitChanges, commitValue, deleteStaleKey, offerUndo } =
+    context;
 
   function saveSession(sessionId: string, input: SessionInput): ActionResult {
     const { courses, sessions, timer } = getState();
@@ -56,19 +57,21 @@ export function createSessionActions(context: ActionContext): SessionActions {
     if (hasErrors(errors)) {
       return { status: 'invalid', errors };
     }
+    if (findById(sessions, session.id)) {
+      return { status: 'invalid', errors: { id: 'A newer version of this session is saved' } };
+    }
     return commitValue('sessions', insertRecord(sessions, session, index));
   }
 
   function deleteSession(sessionId: string): ActionResult {
-    const { sessions, timer } = getState();
+    const { sessions } = getState();
     const session = findById(sessions, sessionId);
     if (!session) {
       return { status: 'not_found' };
     }
     const nextSessions = removeRecord(sessions, session);
     const result = commitChanges({ sessions: nextSessions }, () => {
-      // Overwrites any timer that `saveSession` failed to remove, which would otherwise load again.
-      writeJson(storage, 'timer', timer);
+      deleteStaleKey('timer');
       writeJson(storage, 'sessions', nextSessions);
     });
     return offerUndo(result, 'Session deleted', () =>

@@ -1,5 +1,6 @@
 import {
   createSlot,
+  isDuplicateSlot,
   validateSlot,
   type SlotInput,
   type TimetableSlot,
@@ -26,9 +27,12 @@ export function createSlotActions(context: ActionContext): SlotActions {
     if (hasErrors(errors) || firstDay === undefined) {
       return { status: 'invalid', errors };
     }
-    const firstSlot = createSlot(slotId, firstDay, input);
-    const otherSlots = otherDays.map((day) => createSlot(generateId(), day, input));
-    return commitValue('slots', upsertRecord(slots, firstSlot).concat(otherSlots));
+    const nextSlots = upsertRecord(slots, createSlot(slotId, firstDay, input));
+    // These get new IDs on each call, so only the filter makes a repeated save idempotent.
+    const otherSlots = otherDays
+      .map((day) => createSlot(generateId(), day, input))
+      .filter((otherSlot) => !nextSlots.some((slot) => isDuplicateSlot(slot, otherSlot)));
+    return commitValue('slots', nextSlots.concat(otherSlots));
   }
 
   function restoreSlot(slot: TimetableSlot, index: number): ActionResult {
@@ -36,6 +40,9 @@ export function createSlotActions(context: ActionContext): SlotActions {
     const errors = validateSlot({ ...slot, days: [slot.day] }, courses);
     if (hasErrors(errors)) {
       return { status: 'invalid', errors };
+    }
+    if (findById(slots, slot.id)) {
+      return { status: 'invalid', errors: { id: 'A newer version of this class is saved' } };
     }
     return commitValue('slots', insertRecord(slots, slot, index));
   }

@@ -1,6 +1,7 @@
 import { getElapsedMs } from '@/domain/studyTimer';
 import { toCalendarDate } from '@/lib/calendarDate';
 import { toClockTime } from '@/lib/clockTime';
+import { findById } from '@/lib/records';
 import type { ActionContext } from '@/store/createActionContext';
 import type { ActionResult } from '@/store/storeTypes';
 
@@ -15,13 +16,14 @@ export function createTimerActions(context: ActionContext): TimerActions {
   const { generateId, getState, commitValue } = context;
 
   function startTimer(courseId: string | null): ActionResult {
-    if (getState().timer) {
+    const { courses, timer } = getState();
+    if (timer) {
       return { status: 'invalid', errors: { timer: 'A timer is already running' } };
     }
     const now = new Date();
     return commitValue('timer', {
       sessionId: generateId(),
-      courseId,
+      courseId: findById(courses, courseId)?.id ?? null,
       startDate: toCalendarDate(now),
       startTime: toClockTime(now),
       accumulatedMs: 0,
