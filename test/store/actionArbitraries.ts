@@ -60,11 +60,14 @@ const noteFields = {
   summary: pickText(10_000),
 };
 
-const noteDraft = fc.record({
-  noteId,
-  baseUpdatedAt: fc.constantFrom(null, buildNote().updatedAt),
-  input: fc.record({ ...noteFields, classDate: validDate }),
-});
+const noteDraft = fc.record(
+  {
+    noteId,
+    baseUpdatedAt: fc.constantFrom(null, buildNote().updatedAt),
+    input: fc.record({ ...noteFields, classDate: validDate }, { noNullPrototype: true }),
+  },
+  { noNullPrototype: true },
+);
 
 const sessionInput = fc.record({
   date,

@@ -1,3 +1,5 @@
+import { deepStrictEqual } from 'node:assert';
+
 import fc from 'fast-check';
 
 import { MS_PER_MINUTE } from '@/lib/duration';
@@ -49,6 +51,13 @@ function runCommand(store: TestStore, { name, args }: Command) {
   return store;
 }
 
+/** Runs after every step, so it uses `node:assert`, which is much faster than `toEqual`. */
+function expectConsistentData(store: TestStore, maxDate: string) {
+  const data = store.getData();
+  deepStrictEqual(findRuleViolations(data, maxDate), []);
+  deepStrictEqual(store.reloadData(), data);
+}
+
 freezeClock();
 
 test('ARGUMENT_ARBITRARIES has an entry for every action', () => {
@@ -75,8 +84,7 @@ test('random actions with random write failures keep every rule and reload to th
       store.storage.allowWrites();
 
       const maxDate = new Date(maxTimeMs).toISOString().slice(0, 10);
-      expect(findRuleViolations(store.getData(), maxDate)).toEqual([]);
-      expect(store.reloadData()).toEqual(store.getData());
+      expectConsistentData(store, maxDate);
     }
   });
 
