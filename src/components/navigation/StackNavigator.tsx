@@ -1,0 +1,19 @@
+import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useTheme } from '@/theme/theme';
+
+export function StackNavigator(): ReactNode {
+  const { colorScheme, colors } = useTheme();
+  // The navigators paint this background during transitions.
+  const navigationTheme = {
+    ...DefaultTheme,
+    dark: colorScheme === 'dark',
+    colors: { ...DefaultTheme.colors, background: colors.background },
+  };
+  return (
+    <ThemeProvider value={navigationTheme}>
+      <Stack screenOptions={{ headerShown: false }} />
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,67 @@
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+
+import type { FieldHandle } from '@/components/form/fieldTypes';
+import { TextField, type TextFieldOptions } from '@/components/form/TextField';
+import { OverlayButtons } from '@/components/overlay/OverlayButtons';
+
+type TextPromptProps = TextFieldOptions & {
+  initialValue: string;
+  confirmLabel: string;
+  isDestructive?: boolean;
+  /** Returns the error for `text`, or undefined if it is valid. */
+  validateText: (text: string) => string | undefined;
+  onConfirm: (text: string) => void;
+  onCancel: () => void;
+};
+
+/** Android shows no keyboard for a focus request made before the Modal's window has focus. */
+const FOCUS_DELAY_MS = 150;
+
+/** The content of an Overlay that asks for one line of text. */
+export function TextPrompt({
+  initialValue,
+  confirmLabel,
+  isDestructive,
+  validateText,
+  onConfirm,
+  onCancel,
+  ...fieldOptions
+}: TextPromptProps): ReactNode {
+  const fieldRef = useRef<FieldHandle>(null);
+  const [text, setText] = useState(initialValue);
+  const error = validateText(text);
+  // An `initialValue` that needs correcting shows its error at once; other errors wait for a submit.
+  const [isErrorVisible, setIsErrorVisible] = useState(initialValue !== '' && error !== undefined);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => fieldRef.current?.focus(), FOCUS_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
+
+  function handleSubmit(): void {
+    setIsErrorVisible(true);
+    if (error === undefined) {
+      onConfirm(text);
+    }
+  }
+
+  return (
+    <>
+      <TextField
+        {...fieldOptions}
+        focusRef={fieldRef}
+        value={text}
+        error={isErrorVisible ? error : undefined}
+        returnKeyType="done"
+        onChange={setText}
+        onSubmitEditing={handleSubmit}
+      />
+      <OverlayButtons
+        confirmLabel={confirmLabel}
+        isDestructive={isDestructive}
+        onCancel={onCancel}
+        onConfirm={handleSubmit}
+      />
+    </>
+  );
+}
