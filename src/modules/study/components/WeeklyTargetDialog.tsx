@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+
+import { Overlay } from '@/components/overlay/Overlay';
+import { TextPrompt } from '@/components/overlay/TextPrompt';
+import { validateWeeklyTarget } from '@/domain/settings';
+import { toDecimalHours } from '@/lib/duration';
+import { parseHoursInput } from '@/modules/study/model/durationInput';
+import { useWeeklyTargetMinutes } from '@/store/selectorHooks';
+import { useActions } from '@/store/StoreContext';
+
+export function WeeklyTargetDialog({ onClose }: { onClose: () => void }): ReactNode {
+  const targetMinutes = useWeeklyTargetMinutes();
+  const { setWeeklyTarget } = useActions();
+
+  function handleConfirm(text: string): void {
+    if (setWeeklyTarget(parseHoursInput(text)).status === 'saved') {
+      onClose();
+    }
+  }
+
+  return (
+    <Overlay
+      variant="dialog"
+      title="Weekly target"
+      subtitle="It applies to every week. Enter 0 to clear it."
+      onClose={onClose}
+    >
+      <TextPrompt
+        label="Hours per week"
+        placeholder="e.g. 10"
+        keyboardType="decimal-pad"
+        selectTextOnFocus
+        initialValue={targetMinutes === 0 ? '' : String(toDecimalHours(targetMinutes, 2))}
+        confirmLabel="Save"
+        validateText={(text) => validateWeeklyTarget(parseHoursInput(text))}
+        onConfirm={handleConfirm}
+        onCancel={onClose}
+      />
+    </Overlay>
+  );
+}
