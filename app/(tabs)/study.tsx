@@ -1,0 +1,1 @@
+export { StudyScreen as default } from '@/modules/study/screens/StudyScreen';

@@ -1,0 +1,1 @@
+export { CourseNoteListScreen as default } from '@/modules/notes/screens/CourseNoteListScreen';

@@ -1,0 +1,1 @@
+export { NoteViewScreen as default } from '@/modules/notes/screens/NoteViewScreen';

@@ -1,0 +1,1 @@
+export { NoteDraftScreen as default } from '@/modules/notes/screens/NoteDraftScreen';

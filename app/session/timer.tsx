@@ -1,0 +1,1 @@
+export { TimerSessionScreen as default } from '@/modules/study/screens/TimerSessionScreen';
