@@ -45,7 +45,7 @@ async function captureScenario(
   } = scenario;
   const { page, problems } = await openPreview(browser, {
     ...display,
-    deviceScaleFactor: 2,
+
     reducedMotion: 'reduce',
     storageEntries: { ...serializeData(data), ...storageOverrides },
   });

@@ -1,5 +1,7 @@
-/** The theme tokens that the native projects repeat. */
+import { DARK_COLORS, LIGHT_COLORS } from '@/theme/colors';
+
+/** The theme tokens that app.json repeats for the native projects. */
 export const EXPECTED_COLORS = {
-  light: { background: '#F6F9F7', primary: '#077152' },
-  dark: { background: '#0B1210', primary: '#5FD6A8' },
+  light: { background: LIGHT_COLORS.background, primary: LIGHT_COLORS.foreground.primary },
+  dark: { background: DARK_COLORS.background, primary: DARK_COLORS.foreground.primary },
 };

@@ -1,4 +1,5 @@
 import { formatTwoDigits, MINUTES_PER_DAY, MINUTES_PER_HOUR, splitMinutes } from '@/lib/duration';
+import { preventLineBreaks } from '@/lib/preventLineBreaks';
 
 /** An HH:mm time without a date or time zone. String order is chronological order. */
 export type ClockTime = string;
@@ -43,7 +44,8 @@ export function formatClockTime(time: ClockTime, timeFormat: TimeFormat): string
     return time;
   }
   const { hours, minutes } = splitMinutes(toMinuteOfDay(time));
-  return `${hours % 12 || 12}:${formatTwoDigits(minutes)} ${hours < 12 ? 'AM' : 'PM'}`;
+  const period = hours < 12 ? 'AM' : 'PM';
+  return preventLineBreaks(`${hours % 12 || 12}:${formatTwoDigits(minutes)} ${period}`);
 }
 
 export function formatTimeRange(range: TimeRange, timeFormat: TimeFormat): string {

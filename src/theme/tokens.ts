@@ -25,7 +25,7 @@ export const SIZE = {
   dot: 8,
 } as const;
 
-export const ICON_SIZE = { sm: 16, md: 20, lg: 24, xl: 36 } as const;
+export const ICON_SIZE = { sm: 16, md: 20, lg: 24, xl: 32 } as const;
 export type IconSizeName = keyof typeof ICON_SIZE;
 
 export const OPACITY = { pressed: 0.6, disabled: 0.4, track: 0.16, chartFill: 0.85 } as const;

@@ -59,14 +59,16 @@ test.each([
 
 test.each([
   ['14:05', '24h', '14:05'],
-  ['00:00', '12h', '12:00 AM'],
-  ['11:59', '12h', '11:59 AM'],
-  ['12:00', '12h', '12:00 PM'],
-  ['14:05', '12h', '2:05 PM'],
+  ['00:00', '12h', '12:00\u00A0AM'],
+  ['11:59', '12h', '11:59\u00A0AM'],
+  ['12:00', '12h', '12:00\u00A0PM'],
+  ['14:05', '12h', '2:05\u00A0PM'],
 ] as const)('formats %s in the %s format as %s', (time, timeFormat, expected) => {
   expect(formatClockTime(time, timeFormat)).toBe(expected);
 });
 
 test('formatTimeRange formats both ends', () => {
-  expect(formatTimeRange({ startTime: '09:00', endTime: '13:30' }, '12h')).toBe('9:00 AM–1:30 PM');
+  expect(formatTimeRange({ startTime: '09:00', endTime: '13:30' }, '12h')).toBe(
+    '9:00\u00A0AM–1:30\u00A0PM',
+  );
 });

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
@@ -8,11 +9,16 @@ import { useAnnouncement } from '@/components/ui/useAnnouncement';
 export function FieldError({ message }: { message: string }): ReactNode {
   useAnnouncement(message);
   return (
-    <Row gap="xs">
-      <Icon name="alert-circle" color="danger" size="sm" />
+    <Row gap="xs" style={styles.error}>
+      {' '}
+      <Icon name="alert-circle" color="danger" />
       <Text role="alert" variant="small" color="danger">
         {message}
       </Text>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  error: { alignItems: 'flex-start' },
+});

@@ -9,5 +9,5 @@ export function ScreenToolbar({ children }: { children: ReactNode }): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  toolbar: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.md },
+  toolbar: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.md },
 });

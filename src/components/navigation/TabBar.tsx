@@ -25,6 +25,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   return (
     <View style={[styles.container, { paddingBottom }]}>
       <Gradient color={colors.background} style={styles.gradient} />
+      <View style={styles.backdrop} />
       <View style={styles.bar}>
         <View role="tablist" style={styles.tabs}>
           <SelectionIndicator selectedIndex={state.index} optionCount={TABS.length} />
@@ -69,7 +70,8 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: SPACING.xs,
     pointerEvents: 'box-none',
   },
-  gradient: { top: -SPACING.lg, bottom: 0, transform: [{ scaleY: -1 }] },
+  gradient: { top: -SPACING.lg, bottom: '50%', transform: [{ scaleY: -1 }] },
+  backdrop: { position: 'absolute', inset: 0, top: '50%', backgroundColor: colors.background },
   bar: {
     width: '100%',
     maxWidth: BAR_MAX_WIDTH,

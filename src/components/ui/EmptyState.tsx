@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column } from '@/components/ui/Column';
-import type { IconName } from '@/components/ui/Icon';
+import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
+import { TileIllustration } from '@/components/ui/TileIllustration';
 import type { Tone } from '@/theme/colors';
 import { SPACING } from '@/theme/tokens';
 
@@ -29,7 +30,13 @@ export function EmptyState({
 }: EmptyStateProps): ReactNode {
   return (
     <Column style={[styles.container, isCompact ? styles.compact : styles.regular]}>
-      <IconTile icon={icon} tone={tone} isLarge={!isCompact} />
+      {isCompact ? (
+        <IconTile icon={icon} tone={tone} />
+      ) : (
+        <TileIllustration tone={tone}>
+          <Icon name={icon} color="inverse" size="xl" />
+        </TileIllustration>
+      )}
       <Column gap="sm" style={styles.text}>
         <Text role="heading" variant="heading" isCentered>
           {title}

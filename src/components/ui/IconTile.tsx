@@ -6,15 +6,13 @@ import type { Tone } from '@/theme/colors';
 import { useTheme } from '@/theme/theme';
 import { RADIUS, SIZE } from '@/theme/tokens';
 
-type IconTileProps = { icon: IconName; tone?: Tone; isLarge?: boolean };
+type IconTileProps = { icon: IconName; tone?: Tone };
 
-export function IconTile({ icon, tone = 'primary', isLarge }: IconTileProps): ReactNode {
+export function IconTile({ icon, tone = 'primary' }: IconTileProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <View
-      style={[styles.tile, isLarge && styles.large, { backgroundColor: colors.container[tone] }]}
-    >
-      <Icon name={icon} color={tone} size={isLarge ? 'xl' : 'md'} />
+    <View style={[styles.tile, { backgroundColor: colors.container[tone] }]}>
+      <Icon name={icon} color={tone} />
     </View>
   );
 }
@@ -27,5 +25,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  large: { width: 2 * SIZE.iconTile, borderRadius: RADIUS.dialog },
 });

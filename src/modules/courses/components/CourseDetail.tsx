@@ -7,6 +7,7 @@ import { ScreenList } from '@/components/layout/ScreenList';
 import { ROUTES } from '@/components/navigation/routes';
 import { Column } from '@/components/ui/Column';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import type { Course } from '@/domain/course';
 import type { Topic } from '@/domain/topic';
@@ -89,6 +90,11 @@ export function CourseDetail({ course }: { course: Course }): ReactNode {
           onAdded={handleClearFilter}
           onClose={() => setIsAdding(false)}
         />
+      )}
+      {hasTopics && (
+        <Text variant="caption" color="muted" isCentered>
+          Touch and hold a topic to rename, move or delete it.
+        </Text>
       )}
       <WeeklyClassesSection course={course} />
       <LatestNotesSection course={course} />

@@ -3,9 +3,11 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
+import { DetailTitle } from '@/components/ui/DetailTitle';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { isActiveCourse, type Course } from '@/domain/course';
+import { CourseDescription } from '@/modules/courses/components/CourseDescription';
 import { useActions } from '@/store/StoreContext';
 
 export function CourseOverview({ course }: { course: Course }): ReactNode {
@@ -16,14 +18,8 @@ export function CourseOverview({ course }: { course: Course }): ReactNode {
         <Text variant="label" color={course.color}>
           {course.code}
         </Text>
-        <Text role="heading" variant="title">
-          {course.name}
-        </Text>
-        {course.description !== '' && (
-          <Text selectable variant="small" color="muted">
-            {course.description}
-          </Text>
-        )}
+        <DetailTitle title={course.name} />
+        {course.description !== '' && <CourseDescription description={course.description} />}
       </Column>
       {!isActiveCourse(course) && (
         <Card density="list">

@@ -21,15 +21,14 @@ export function SyllabusPasteStep({
       <StackHeader title="Paste syllabus" />
       <ScreenScrollView>
         <Card gap="lg">
-          <Text color="muted">
-            Copy the {courseCode} syllabus from a PDF, web page or spreadsheet. You can check the
-            topics before they are added.
+          <Text variant="small" color="muted">
+            Copy the {courseCode} syllabus from a PDF, web page or spreadsheet.
           </Text>
           <TextField
             {...textField}
             label="Syllabus text"
             placeholder="Touch and hold here, then choose Paste"
-            lineCount={12}
+            lineCount={10}
             autoFocus
             autoCorrect={false}
           />

@@ -13,7 +13,7 @@ export function TopicTitlePrompt({ title, onConfirm, onCancel }: TopicTitlePromp
   return (
     <TextPrompt
       label="Topic title"
-      lineCount={2}
+      lineCount={3}
       initialValue={title}
       confirmLabel="Save"
       validateText={validateTopicTitle}

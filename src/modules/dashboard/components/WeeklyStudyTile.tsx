@@ -6,6 +6,7 @@ import { sumSessionMinutes } from '@/domain/studySession';
 import { calculatePercent } from '@/lib/calculatePercent';
 import { getWeek, type CalendarDate } from '@/lib/calendarDate';
 import { formatDuration } from '@/lib/duration';
+import { preventLineBreaks } from '@/lib/preventLineBreaks';
 import { ProgressTile } from '@/modules/dashboard/components/ProgressTile';
 import { formatTargetStatus } from '@/modules/study/model/formatTargetStatus';
 import { filterSessions } from '@/modules/study/model/sessionTotals';
@@ -29,7 +30,11 @@ export function WeeklyStudyTile({ today }: { today: CalendarDate }): ReactNode {
     <ProgressTile
       icon="timer"
       title="This week"
-      valueText={hasTarget ? `${loggedText} / ${formatDuration(targetMinutes)}` : loggedText}
+      valueText={
+        hasTarget
+          ? `${loggedText} / ${preventLineBreaks(formatDuration(targetMinutes))}`
+          : loggedText
+      }
       percent={hasTarget ? calculatePercent(loggedMinutes, targetMinutes) : null}
       caption={formatTargetStatus(loggedMinutes, targetMinutes)}
       onPress={handlePress}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Screen } from '@/components/layout/Screen';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
@@ -21,6 +22,9 @@ const TILE_MIN_WIDTH = 156;
 export function DashboardScreen(): ReactNode {
   const courses = useActiveCourses();
   const timer = useStoreState((state) => state.timer);
+  const hasStudyData = useStoreState(
+    (state) => state.sessions.length > 0 || state.settings.weeklyTargetMinutes > 0,
+  );
   const today = useCurrentDate();
   return (
     <Screen>
@@ -29,7 +33,14 @@ export function DashboardScreen(): ReactNode {
         <NoteDraftBanner />
         {timer && <TimerCard timer={timer} />}
         {courses.length === 0 ? (
-          <Welcome />
+          <>
+            {hasStudyData && (
+              <View>
+                <WeeklyStudyTile today={today} />
+              </View>
+            )}
+            <Welcome />
+          </>
         ) : (
           <>
             <ExamsSection courses={courses} today={today} />

@@ -9,6 +9,7 @@ import { StackHeader } from '@/components/navigation/StackHeader';
 import { useCloseScreen } from '@/components/navigation/useCloseScreen';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
+import { DetailTitle } from '@/components/ui/DetailTitle';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { formatLongDate } from '@/lib/dateFormat';
@@ -52,12 +53,10 @@ export function NoteViewScreen(): ReactNode {
       {/* The key makes each note open at its top. */}
       <ScreenScrollView key={note.id}>
         <Column gap="xxs">
-          <Text variant="label" color={course.color}>
+          <Text variant="label" color={course.color} numberOfLines={1}>
             {course.code} · {course.name}
           </Text>
-          <Text selectable role="heading" variant="title">
-            {note.title}
-          </Text>
+          <DetailTitle title={note.title} />
           <Text variant="small" color="muted">
             {formatLongDate(note.classDate, today)}
           </Text>

@@ -46,8 +46,12 @@ export function describeReset({ readableData, corruptions }: StorageReport): Res
       : countText;
   }
 
+  // A lost course comes first, because it explains the other items.
+  const sortedCorruptions = [...corruptions].sort(
+    (first, second) => Number(second.key === 'courses') - Number(first.key === 'courses'),
+  );
   return {
-    removedItems: corruptions.flatMap(describeRemoval),
+    removedItems: sortedCorruptions.flatMap(describeRemoval),
     keptItems: COLLECTION_KEYS.filter((key) => readableData[key].length > 0).map(describeKept),
   };
 }

@@ -35,7 +35,7 @@ export function CorruptDataScreen({
   }
 
   return (
-    <Screen tone="warning">
+    <Screen>
       <ScreenScrollView>
         <EmptyState
           icon="construct"

@@ -1,22 +1,27 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { AppLogo } from '@/components/ui/AppLogo';
+import { AppMark } from '@/components/ui/AppMark';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
 import { Row } from '@/components/ui/Row';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
-import { SIZE } from '@/theme/tokens';
+import { createStylesHook } from '@/theme/createStylesHook';
+import { RADIUS, SIZE } from '@/theme/tokens';
 
 import appConfig from '../../../../app.json';
 
 export function AboutSection(): ReactNode {
+  const styles = useStyles();
   return (
     <Column>
       <SectionHeader title="About" />
       <Card gap="md">
         <Row gap="md">
-          <AppLogo size={SIZE.iconTile} />
+          <View style={styles.logo}>
+            <AppMark />
+          </View>
           <Column isFlexible>
             <Text variant="bodyStrong">{appConfig.expo.name}</Text>
             <Text variant="small" color="muted">
@@ -33,3 +38,14 @@ export function AboutSection(): ReactNode {
     </Column>
   );
 }
+
+const useStyles = createStylesHook((colors) => ({
+  logo: {
+    width: SIZE.iconTile,
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.input,
+    backgroundColor: colors.foreground.primary,
+  },
+}));

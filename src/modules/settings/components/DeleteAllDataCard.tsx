@@ -1,7 +1,6 @@
-import { useNavigation } from 'expo-router';
-import { CommonActions } from 'expo-router/react-navigation';
 import { useState, type ReactNode } from 'react';
 
+import { useCloseScreen } from '@/components/navigation/useCloseScreen';
 import { Overlay } from '@/components/overlay/Overlay';
 import { TextPrompt } from '@/components/overlay/TextPrompt';
 import { Card } from '@/components/ui/Card';
@@ -18,7 +17,7 @@ function validateConfirmation(text: string): string | undefined {
 }
 
 export function DeleteAllDataCard(): ReactNode {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { deleteAllData } = useActions();
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -28,8 +27,7 @@ export function DeleteAllDataCard(): ReactNode {
 
   function handleConfirm(): void {
     if (deleteAllData().status === 'saved') {
-      // A reset also remounts the tabs, which clears their searches and filters.
-      navigation.dispatch(CommonActions.reset({ routes: [{ name: '(tabs)' }] }));
+      closeScreen();
     }
   }
 

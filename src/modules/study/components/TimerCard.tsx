@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { getCourseLabel } from '@/components/course/courseLabel';
 import { ROUTES } from '@/components/navigation/routes';
@@ -53,7 +54,7 @@ export function TimerCard({ timer }: { timer: StudyTimer }): ReactNode {
             {getCourseLabel(course)} · {statusText}
           </Text>
         </Column>
-        <Row gap="xs">
+        <Row gap="xs" style={styles.controls}>
           <IconButton
             accessibleName="Discard timer"
             icon="trash-outline"
@@ -73,3 +74,7 @@ export function TimerCard({ timer }: { timer: StudyTimer }): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  controls: { marginLeft: 'auto' },
+});

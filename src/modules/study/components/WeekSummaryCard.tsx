@@ -9,8 +9,9 @@ import { TextButton } from '@/components/ui/TextButton';
 import { sumSessionMinutes, type StudySession } from '@/domain/studySession';
 import { calculatePercent } from '@/lib/calculatePercent';
 import type { CalendarDate, DateRange } from '@/lib/calendarDate';
-import { formatDuration, MINUTES_PER_HOUR } from '@/lib/duration';
-import { DayBar } from '@/modules/study/components/DayBar';
+import { formatDuration } from '@/lib/duration';
+import { preventLineBreaks } from '@/lib/preventLineBreaks';
+import { DayBarChart } from '@/modules/study/components/DayBarChart';
 import { WeeklyTargetDialog } from '@/modules/study/components/WeeklyTargetDialog';
 import { WeekSelector } from '@/modules/study/components/WeekSelector';
 import { formatTargetStatus } from '@/modules/study/model/formatTargetStatus';
@@ -29,8 +30,7 @@ export function WeekSummaryCard({ week, weekSessions, today }: WeekSummaryCardPr
   const loggedMinutes = sumSessionMinutes(weekSessions);
   const percent = calculatePercent(loggedMinutes, targetMinutes);
   const hasTarget = targetMinutes > 0;
-  const dayTotals = sumMinutesByDay(weekSessions, week.start);
-  const maxMinutes = Math.max(MINUTES_PER_HOUR, ...dayTotals.map((dayTotal) => dayTotal.minutes));
+  const targetText = preventLineBreaks(`/ ${formatDuration(targetMinutes)}`);
 
   return (
     <Card>
@@ -39,13 +39,7 @@ export function WeekSummaryCard({ week, weekSessions, today }: WeekSummaryCardPr
         <Row isJustified>
           <Text variant="display">
             {formatDuration(loggedMinutes)}
-            {hasTarget && (
-              <Text
-                variant="heading"
-                color="muted"
-                isInline
-              >{` / ${formatDuration(targetMinutes)}`}</Text>
-            )}
+            {hasTarget && <Text variant="heading" color="muted" isInline>{` ${targetText}`}</Text>}
           </Text>
           {hasTarget && (
             <Column>
@@ -63,16 +57,7 @@ export function WeekSummaryCard({ week, weekSessions, today }: WeekSummaryCardPr
         </Text>
         <TextButton label="Set target" onPress={() => setIsEditingTarget(true)} />
       </Row>
-      <Row gap="none">
-        {dayTotals.map((dayTotal, dayIndex) => (
-          <DayBar
-            key={dayIndex}
-            dayTotal={dayTotal}
-            maxMinutes={maxMinutes}
-            isToday={dayTotal.date === today}
-          />
-        ))}
-      </Row>
+      <DayBarChart dayTotals={sumMinutesByDay(weekSessions, week.start)} today={today} />
       {isEditingTarget && <WeeklyTargetDialog onClose={() => setIsEditingTarget(false)} />}
     </Card>
   );

@@ -56,7 +56,7 @@ export function GridClassBlock({ block, hourRange, timeFormat }: GridClassBlockP
         ]}
       >
         <ChartLabel
-          variant="captionStrong"
+          variant={lineCount === 1 ? 'micro' : 'captionStrong'}
           color={course.color}
           isCentered
           numberOfLines={codeLineCount}

@@ -1,21 +1,19 @@
 import type { ReactNode } from 'react';
 
 import { CourseField } from '@/components/course/CourseField';
-import { DateTimeField } from '@/components/form/DateTimeField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { LabeledField } from '@/components/form/LabeledField';
 import { TextField } from '@/components/form/TextField';
 import { useFormField } from '@/components/form/useFormField';
 import { useRecordForm } from '@/components/form/useRecordForm';
 import { Chip } from '@/components/ui/Chip';
-import { EqualColumns } from '@/components/ui/EqualColumns';
 import { Row } from '@/components/ui/Row';
 import { SLOT_KINDS, validateSlot, type SlotInput } from '@/domain/timetableSlot';
-import type { ClockTime } from '@/lib/clockTime';
 import { DaysField } from '@/modules/timetable/components/DaysField';
 import { OverlapNotice } from '@/modules/timetable/components/OverlapNotice';
+import { TimeRangeFields } from '@/modules/timetable/components/TimeRangeFields';
 import { SLOT_KIND_LABELS } from '@/modules/timetable/model/scheduledClass';
-import { findLastRoom, shiftEndTime } from '@/modules/timetable/model/slotDefaults';
+import { findLastRoom } from '@/modules/timetable/model/slotDefaults';
 import { useRecordId } from '@/services/useRecordId';
 import { useActions, useStoreState } from '@/store/StoreContext';
 
@@ -53,11 +51,6 @@ export function SlotForm({ existingSlotId, defaultValues }: SlotFormProps): Reac
     courseField.onChange(courseId);
   }
 
-  function handleStartTimeChange(startTime: ClockTime): void {
-    startTimeField.onChange(startTime);
-    endTimeField.onChange(shiftEndTime(timeRange, startTime));
-  }
-
   function handleDelete(): void {
     form.closeAfterAction(() => deleteSlot(slotId));
   }
@@ -70,15 +63,7 @@ export function SlotForm({ existingSlotId, defaultValues }: SlotFormProps): Reac
     >
       <CourseField {...courseField} onChange={handleCourseChange} />
       <DaysField {...daysField} canSelectMultiple={isNew} />
-      <EqualColumns>
-        <DateTimeField
-          {...startTimeField}
-          mode="time"
-          label="Start time"
-          onChange={handleStartTimeChange}
-        />
-        <DateTimeField {...endTimeField} mode="time" label="End time" />
-      </EqualColumns>
+      <TimeRangeFields startField={startTimeField} endField={endTimeField} />
       <OverlapNotice slotId={slotId} days={daysField.value} timeRange={timeRange} />
       <TextField
         {...roomField}

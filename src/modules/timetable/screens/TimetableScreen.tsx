@@ -11,6 +11,7 @@ import { CardSeparator } from '@/components/ui/CardSeparator';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Text } from '@/components/ui/Text';
 import { TIMETABLE_VIEWS, type TimetableView } from '@/domain/preferences';
 import { getWeekday } from '@/lib/calendarDate';
 import { formatCount } from '@/lib/numberFormat';
@@ -63,6 +64,11 @@ export function TimetableScreen(): ReactNode {
           value={view}
           onChange={(timetableView) => updatePreferences({ timetableView })}
         />
+        {view === 'week' && classes.length === 0 && (
+          <Text variant="small" color="muted" isCentered>
+            Tap an empty hour to add a class.
+          </Text>
+        )}
       </ScreenToolbar>
       {view === 'week' ? (
         <TimetableGrid classes={classes} currentDay={currentDay} />
