@@ -12,6 +12,7 @@ function createPlatformProject(platform) {
     ...sharedConfig,
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    setupFiles: ['<rootDir>/test/support/nativeMocks.ts'],
     testMatch: ['**/*.test.tsx'],
   };
 }
