@@ -1,3 +1,4 @@
+import { findTopicColumnIndex } from '@/modules/courses/model/syllabus/findTopicColumnIndex';
 import {
   matchBullets,
   matchDecimalNumber,
@@ -11,9 +12,6 @@ import type { SourceLine } from '@/modules/courses/model/syllabus/types';
 type TableRow = string[];
 
 const TABLE_MIN_ROW_COUNT = 2;
-const HEADER_QUALIFIER = /^(?:course|unit|module|chapter|lecture|lesson) | (?:covered|name)$/gi;
-const TOPIC_HEADER = /^(?:topic|content)(?:s|\(s\))?$/i;
-const TITLE_HEADER = /^title$/i;
 const DELIMITER_CELL = /^:?-+:?$/;
 const HTML_LINE_BREAK = /<br ?\/?>/gi;
 const MONTH = /\b(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)/i;
@@ -66,10 +64,11 @@ function splitCells(line: string): TableRow {
 }
 
 function flattenTable(rows: TableRow[]): SourceLine[] {
+  const headerIndex = rows.findIndex((row) => findTopicColumnIndex(row) >= 0);
   let topicIndex = -1;
   return rows.flatMap((row, index) => {
     const headerTopicIndex = findTopicColumnIndex(row);
-    if (headerTopicIndex >= 0 || isDelimiterRow(rows[index + 1] ?? [])) {
+    if (index < headerIndex || headerTopicIndex >= 0 || isDelimiterRow(rows[index + 1] ?? [])) {
       topicIndex = headerTopicIndex;
       return skipRow(row);
     }
@@ -86,12 +85,6 @@ function flattenTable(rows: TableRow[]): SourceLine[] {
 
 function skipRow(row: TableRow): SourceLine {
   return { text: row.filter(hasLetterOrDigit).join(', '), skipReason: 'table_details' };
-}
-
-function findTopicColumnIndex(row: TableRow): number {
-  const columnNames = row.map((cell) => cell.replace(HEADER_QUALIFIER, ''));
-  const index = columnNames.findIndex((name) => TOPIC_HEADER.test(name));
-  return index >= 0 ? index : columnNames.findIndex((name) => TITLE_HEADER.test(name));
 }
 
 function isDelimiterRow(row: TableRow): boolean {

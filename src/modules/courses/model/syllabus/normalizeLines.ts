@@ -1,3 +1,5 @@
+import { convertCsvToTabs } from '@/modules/courses/model/syllabus/convertCsvToTabs';
+
 export const CELL_LINE_BREAK = '\v';
 
 const LINE_BREAK = /\r\n|[\v\f\r\u0085\u2028\u2029]/g;
@@ -16,10 +18,11 @@ const MARKDOWN_LINK = /!?\[([^[\]]+)\]\([^()]*\)/g;
  * quoted spreadsheet cell stays on one line, with CELL_LINE_BREAK for each of its line breaks.
  */
 export function normalizeLines(text: string): string[] {
-  return text
+  const visibleText = text
     .replace(INVISIBLE_CHARACTER, '')
     .replace(LINE_BREAK, '\n')
-    .replace(SPACE_CHARACTER, ' ')
+    .replace(SPACE_CHARACTER, ' ');
+  return convertCsvToTabs(visibleText)
     .replace(QUOTED_CELL, unquoteCell)
     .split('\n')
     .map(stripFormatting);

@@ -7,7 +7,7 @@ const PAGE_NUMBER = /^page \d+(?: of \d+)?$/i;
 const TOTAL = /^total(?: [a-z]+){0,2}[ :=–-]+\d/i;
 const CREDIT_COLUMNS = /\bL ?T ?P ?C\b/;
 const COURSE_FIELD = /^(?:course|subject|paper) (?:code|title|name|type|no\.?) ?:/i;
-const WORKLOAD_FIELD = /^(?:credits?|semester|duration|marks|due|(?:\w+ )?hours) ?:/i;
+const WORKLOAD_FIELD = /^(?:credits?|semester|duration|due|(?:\w+ )?(?:hours|marks)) ?:/i;
 const CONTACT_FIELD = /^(?:lecturer|professor|teacher|contact) ?:|^e-?mail ?: ?[\w.]+@/i;
 const COURSE_DETAILS = [
   PAGE_NUMBER,

@@ -40,3 +40,17 @@ test.each([
 ])('does not treat %s as a table', (_, lines) => {
   expect(getTexts(flattenTables(lines))).toEqual(lines);
 });
+
+test('skips the rows above the header', () => {
+  expect(flattenTables(['Term\tSpring', 'Room\tTopic', 'Lab A\tDNS'])[0]).toEqual({
+    text: 'Term, Spring',
+    skipReason: 'table_details',
+  });
+});
+
+test('reads "Content" in a numbered row as a topic', () => {
+  expect(getTexts(flattenTables(['Week 1\tLinks', 'Week 2\tContent']))).toEqual([
+    '• Links',
+    '• Content',
+  ]);
+});

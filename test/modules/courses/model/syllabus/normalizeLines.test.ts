@@ -25,3 +25,7 @@ test.each([
 ])('%s', (_, text, expected) => {
   expect(normalizeLines(text)).toEqual([expected]);
 });
+
+test('returns CSV rows as unquoted tab-separated cells', () => {
+  expect(normalizeLines('No,Topic\r\n1,"DNS, FTP"')).toEqual(['No\tTopic', '1\tDNS, FTP']);
+});

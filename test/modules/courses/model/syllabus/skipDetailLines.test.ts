@@ -13,6 +13,7 @@ test.each([
   ['Office Hours: Monday', 'course_details'],
   ['Email: office@example.com', 'course_details'],
   ['NETWORKS L T P C', 'course_details'],
+  ['Internal Marks: 40', 'course_details'],
   ['9 Hours', 'course_details'],
 ])('skips %j as %s', (text, expected) => {
   expect(getSkipReasons(skipDetailLines(createOutline(text)))).toEqual([expected]);
