@@ -7,11 +7,17 @@ import {
 test.each([
   'This course covers HTML, CSS and Git.',
   'Students will build a site.',
+  'Search is how most people reach a site, so a small shop gains from ranking well.',
   'Any editor may be used.',
 ])('skips %j', (text) => {
   expect(getSkipReasons(skipProse(createOutline(text)))).toEqual(['course_details']);
 });
 
-test.each(['Why we build networks', '- Tools you should know'])('keeps %j', (text) => {
+test.each([
+  'Why we build networks',
+  '- Tools you should know',
+  'What is a crawler and how a search engine decides which pages to visit first.',
+  'Files that are shared, Permissions, Owners, Groups, Links, Mounts, Quotas, Backups.',
+])('keeps %j', (text) => {
   expect(getSkipReasons(skipProse(createOutline(text)))).toEqual([null]);
 });
