@@ -12,8 +12,12 @@ const SECTION_KEYWORDS: { kind: SectionKind; keyword: RegExp }[] = [
   { kind: 'reference_section', keyword: /^(?:bibliography|resources|materials)$/ },
   { kind: 'course_details', keyword: /^(?:description|information|rationale|prerequisites?)$/ },
   { kind: 'course_details', keyword: /^(?:assessments?|evaluation|examination|grading)$/ },
-  { kind: 'course_details', keyword: /^(?:activities|assignments|homework|deliverables)$/ },
+  {
+    kind: 'course_details',
+    keyword: /^(?:activities|assignments|homework|exercises|deliverables)$/,
+  },
   { kind: 'course_details', keyword: /^(?:instructors?|attendance|policy|policies)$/ },
+  { kind: 'course_details', keyword: /^(?:careers?|certifications)$/ },
   { kind: 'topics', keyword: /^(?:syllabus|curriculum|contents?|outline)$/ },
   { kind: 'topics', keyword: /^(?:topics?|subjects|schedule)$/ },
 ];
@@ -23,7 +27,7 @@ const QUALIFIERS = [
   /^(?:course|student|learning|weekly|text)$/,
   /^(?:suggested|recommended|required|intended|expected)$/,
   /^(?:additional|further|detailed|tentative|covered)$/,
-  /^(?:scheme|methods|breakdown|scale|criteria|table)$/,
+  /^(?:scheme|methods|breakdown|scale|criteria|table|opportunities)$/,
   /^(?:of|the|and)$/,
 ];
 

@@ -32,7 +32,7 @@ function findParents(lines: OutlineLine[]): Map<OutlineLine, OutlineLine> {
   return parentByChild;
 }
 
-function isNestedUnder(line: OutlineLine, candidate: OutlineLine): boolean {
+export function isNestedUnder(line: OutlineLine, candidate: OutlineLine): boolean {
   const indentDifference = line.indentWidth - candidate.indentWidth;
   const isIndentSignificant =
     isListLine(line) &&

@@ -2,9 +2,12 @@ import {
   classifySectionTitle,
   type SectionKind,
 } from '@/modules/courses/model/syllabus/classifySectionTitle';
+import { isSeparatedList } from '@/modules/courses/model/syllabus/separators';
+import { isNestedUnder } from '@/modules/courses/model/syllabus/skipParents';
+import { FULL_LINE_MIN_LENGTH } from '@/modules/courses/model/syllabus/textMetrics';
 import type { OutlineLine, SkipReason } from '@/modules/courses/model/syllabus/types';
 
-type Section = { skipReason: SkipReason; firstItem: OutlineLine | null };
+type Section = { skipReason: SkipReason; title: OutlineLine; items: OutlineLine[] };
 
 const SINGLE_MIXED_CASE_WORD = /^[A-Za-z][a-z]+$/;
 // Alone and without a colon, these are topics of Android, analytics and security courses.
@@ -21,11 +24,11 @@ export function skipSections(lines: OutlineLine[]): OutlineLine[] {
       return { ...line, skipReason: 'heading' };
     }
     if (sectionKind !== null) {
-      section = { skipReason: sectionKind, firstItem: null };
-    } else if (section && isOutsideSection(line, section)) {
+      section = { skipReason: sectionKind, title: line, items: [] };
+    } else if (section && isOutsideSection(line, lines[index + 1], section)) {
       section = null;
     } else if (section && line.kind === 'item') {
-      section.firstItem ??= line;
+      section.items.push(line);
     }
     return section ? { ...line, skipReason: line.skipReason ?? section.skipReason } : line;
   });
@@ -37,6 +40,9 @@ function classifyLine(line: OutlineLine, next: OutlineLine | undefined): Section
   }
   if (line.kind === 'heading') {
     return classifySectionTitle(line.text);
+  }
+  if (line.kind === 'item' && !SINGLE_MIXED_CASE_WORD.test(line.text)) {
+    return line.skipReason === null ? classifySectionTitle(line.text) : null;
   }
   if (line.kind !== 'plain') {
     return null;
@@ -50,9 +56,27 @@ function classifyLine(line: OutlineLine, next: OutlineLine | undefined): Section
   return isAmbiguous && sectionKind !== 'topics' ? null : sectionKind;
 }
 
-function isOutsideSection(line: OutlineLine, { firstItem }: Section): boolean {
+function isOutsideSection(
+  line: OutlineLine,
+  next: OutlineLine | undefined,
+  { skipReason, title, items }: Section,
+): boolean {
   if (line.kind === 'unit' || line.kind === 'heading') {
     return true;
   }
-  return firstItem !== null && line.isAfterBlankLine && line.level < firstItem.level;
+  // A book title above its authors and publisher has the same shape.
+  if (skipReason !== 'reference_section' && isParagraphTitle(line, next)) {
+    return true;
+  }
+  if (title.kind === 'item' && line.kind === 'item' && !isNestedUnder(line, title)) {
+    // A list inside a numbered section restarts at 1.
+    return Number.parseInt(line.marker, 10) !== items.length + 1;
+  }
+  const firstItem = items[0];
+  return firstItem !== undefined && line.isAfterBlankLine && line.level < firstItem.level;
+}
+
+function isParagraphTitle({ text }: OutlineLine, next: OutlineLine | undefined): boolean {
+  const isTitle = text.length < FULL_LINE_MIN_LENGTH && !text.endsWith('.');
+  return isTitle && next?.kind === 'plain' && isSeparatedList(next.text);
 }

@@ -5,6 +5,9 @@ test.each([
   ['TEXT BOOK(S)', 'reference_section'],
   ['Textbooks and References', 'reference_section'],
   ['Evaluation Scheme', 'course_details'],
+  ['Career Opportunities', 'course_details'],
+  ['Recommended Certifications', 'course_details'],
+  ['Exercises', 'course_details'],
   ['Detailed Contents', 'topics'],
 ])('classifies %j as %s', (title, expected) => {
   expect(classifySectionTitle(title)).toBe(expected);

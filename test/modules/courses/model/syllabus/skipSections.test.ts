@@ -33,3 +33,23 @@ test('skips a contents title as a heading', () => {
 test.each(['References', '3. References', '## Activities'])('keeps %j as a topic', (text) => {
   expect(findSkipReasons(text, 'Classes')).toEqual([null, null]);
 });
+
+test.each([
+  ['bullets', ['2. Course Outcomes', '- Build a site', '3. Networks']],
+  ['its own numbering', ['2. Course Outcomes', '1. Build a site', '3. Networks']],
+  ['indented bullets', ['- Objectives:', '  - Build a site', '- Networks']],
+])('skips a section with a list item as its title and %s', (_, texts) => {
+  expect(findSkipReasons(...texts)).toEqual(['objective_section', 'objective_section', null]);
+});
+
+test('ends a section at the title of a paragraph of topics', () => {
+  expect(
+    findSkipReasons('Objectives:', 'To learn.', 'Services', 'DNS, FTP, Mail').slice(2),
+  ).toEqual([null, null]);
+});
+
+test('keeps a book title and its authors in a reference section', () => {
+  expect(findSkipReasons('Text Books', 'Networks', 'A. Writer, Sample Press, 2020').at(-1)).toBe(
+    'reference_section',
+  );
+});
