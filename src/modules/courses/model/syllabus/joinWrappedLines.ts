@@ -10,6 +10,8 @@ const FINAL_SEPARATOR = /(?:[,;–—]|(?<!:)-)$/;
 const FINAL_CONNECTIVE = / (?:and|of|the|&)$/;
 const FINAL_PUNCTUATION = /[.।。?!:]$/;
 const FINAL_WORD_HYPHEN = /\p{L}-$/u;
+// A label such as "Network Layer:" starts a new paragraph.
+const LABEL_START = /^[\p{L} ]{1,40}:/u;
 const LOWER_CASE_START = /^\p{Ll}/u;
 
 /** Joins the lines that a PDF or an editor broke at the edge of the page. */
@@ -55,6 +57,6 @@ function isWrapped(text: string, nextText: string): boolean {
   }
   return (
     LOWER_CASE_START.test(nextText) ||
-    (text.length <= WRAPPED_LINE_MAX_LENGTH && isSeparatedList(text))
+    (text.length <= WRAPPED_LINE_MAX_LENGTH && isSeparatedList(text) && !LABEL_START.test(nextText))
   );
 }

@@ -13,3 +13,10 @@ test.each(['Windows 11', 'A site in 24 hours', 'What is DNS?', 'C++', 'Lab (theo
     expect(cleanTitle(title)).toBe(title);
   },
 );
+
+test.each(['Routing.[15%]', 'Routing (20 %)', 'Routing ⭐'])(
+  'strips the annotation of %j',
+  (text) => {
+    expect(cleanTitle(text)).toBe('Routing');
+  },
+);

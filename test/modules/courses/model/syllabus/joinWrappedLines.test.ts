@@ -30,3 +30,12 @@ test.each([
 ])('does not join %s', (_, texts) => {
   expect(joinWrappedLines(createOutline(...texts))).toHaveLength(2);
 });
+
+test('keeps a labelled line apart from the full line above it', () => {
+  const texts = [
+    'Cabling: Twisted pair, Coaxial cable, Optical fibre, Connectors, Patch panels',
+    'Routing: Static routes',
+  ];
+
+  expect(getTexts(joinWrappedLines(createOutline(...texts)))).toEqual(texts);
+});
