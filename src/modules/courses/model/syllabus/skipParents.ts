@@ -8,12 +8,18 @@ export function skipParents(lines: OutlineLine[]): OutlineLine[] {
   const parentByChild = findParents(lines.filter((line) => line.skipReason === null));
   const parents = new Set(parentByChild.values());
   const titleByParent = new Map([...parents].map((parent) => [parent, cleanTitle(parent.text)]));
-  return lines.map((line) => {
+  const parentLevels = new Set([...parents].map((parent) => parent.level));
+  return lines.map((line, index) => {
+    // Beside headings that hold topics, a heading that holds only prose is not a topic either.
+    const isProseHeading =
+      line.kind === 'heading' &&
+      parentLevels.has(line.level) &&
+      lines[index + 1]?.skipReason === 'course_details';
     const parent = parentByChild.get(line);
     return {
       ...line,
       parentTitle: (parent && titleByParent.get(parent)) ?? null,
-      skipReason: parents.has(line) ? 'heading' : line.skipReason,
+      skipReason: line.skipReason ?? (parents.has(line) || isProseHeading ? 'heading' : null),
     };
   });
 }

@@ -41,8 +41,9 @@ function classifyLine(line: OutlineLine, next: OutlineLine | undefined): Section
   if (line.kind === 'heading') {
     return classifySectionTitle(line.text);
   }
-  if (line.kind === 'item' && !SINGLE_MIXED_CASE_WORD.test(line.text)) {
-    return line.skipReason === null ? classifySectionTitle(line.text) : null;
+  if (line.kind === 'item' && line.skipReason === null && !SINGLE_MIXED_CASE_WORD.test(line.text)) {
+    // Without a body, "Table of contents" is a word-processing topic.
+    return next && !isSiblingItem(next, line, 0) ? classifySectionTitle(line.text) : null;
   }
   if (line.kind !== 'plain') {
     return null;
@@ -61,19 +62,21 @@ function isOutsideSection(
   next: OutlineLine | undefined,
   { skipReason, title, items }: Section,
 ): boolean {
-  if (line.kind === 'unit' || line.kind === 'heading') {
+  if (line.kind === 'unit' || line.kind === 'heading' || isSiblingItem(line, title, items.length)) {
     return true;
   }
   // A book title above its authors and publisher has the same shape.
   if (skipReason !== 'reference_section' && isParagraphTitle(line, next)) {
     return true;
   }
-  if (title.kind === 'item' && line.kind === 'item' && !isNestedUnder(line, title)) {
-    // A list inside a numbered section restarts at 1.
-    return Number.parseInt(line.marker, 10) !== items.length + 1;
-  }
   const firstItem = items[0];
   return firstItem !== undefined && line.isAfterBlankLine && line.level < firstItem.level;
+}
+
+/** A numbered list inside a numbered section restarts at 1; itemCount is its length so far. */
+function isSiblingItem(line: OutlineLine, title: OutlineLine, itemCount: number): boolean {
+  const isInnerItem = isNestedUnder(line, title) || parseInt(line.marker, 10) === itemCount + 1;
+  return title.kind === 'item' && line.kind === 'item' && !isInnerItem;
 }
 
 function isParagraphTitle({ text }: OutlineLine, next: OutlineLine | undefined): boolean {

@@ -1,4 +1,5 @@
 import { skipParents } from '@/modules/courses/model/syllabus/skipParents';
+import { skipProse } from '@/modules/courses/model/syllabus/skipProse';
 import {
   createOutline,
   getSkipReasons,
@@ -26,4 +27,13 @@ test('sets parentTitle to the title of the nearest shallower line', () => {
   const lines = skipParents(createOutline('# Web (4 hours)', '1. CSS', '- Grid', '2. HTML'));
 
   expect(lines.map((line) => line.parentTitle)).toEqual([null, 'Web', 'CSS', 'Web']);
+});
+
+test.each([
+  ['skips a heading above prose when another heading holds topics', '- DNS', 'heading'],
+  ['keeps a heading above prose when no heading holds topics', 'You will set up DNS.', null],
+])('%s', (_, body, expected) => {
+  const lines = skipProse(createOutline('## First', 'You will build a site.', '## Second', body));
+
+  expect(skipParents(lines)[0]?.skipReason).toBe(expected);
 });

@@ -53,3 +53,7 @@ test('keeps a book title and its authors in a reference section', () => {
     'reference_section',
   );
 });
+
+test('keeps an item that is named like a section and has no body', () => {
+  expect(findSkipReasons('- Table of contents', '- Mail merge')).toEqual([null, null]);
+});
