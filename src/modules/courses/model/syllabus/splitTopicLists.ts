@@ -4,6 +4,7 @@ import {
   countSeparators,
   DASH,
   HYPHEN,
+  isHyphenSeparated,
   SEMICOLON,
   SENTENCE_END,
   splitAtSeparator,
@@ -18,8 +19,6 @@ const LEADING_CONJUNCTION = /^(?:[Aa]nd|or) /;
 const FINAL_ETC = /(?:^| )etc\.?$/i;
 /** Above this ratio the commas separate the topics and the dashes are inside them. */
 const MAX_COMMAS_PER_DASH = 2;
-/** Fewer hyphens are assumed to be inside words, as in "on-page". */
-const SEPARATING_HYPHEN_MIN_COUNT = 4;
 
 /** Replaces each line that lists several topics with one line per topic. */
 export function splitTopicLists(lines: OutlineLine[]): OutlineLine[] {
@@ -39,22 +38,21 @@ function isTopicList({ kind, text }: OutlineLine): boolean {
 
 function splitTopics(text: string): string[] {
   const separator = isDashSeparated(text) ? DASH : COMMA;
-  return splitAtSeparator(text, SENTENCE_END)
+  // Between semicolons, "Lists: ordered, nested" is one topic.
+  const hasSemicolons = countSeparators(text, [SEMICOLON]) > 1;
+  return (isHyphenSeparated(text) ? splitAtSeparator(text, HYPHEN) : [text])
+    .flatMap((part) => splitAtSeparator(part, SENTENCE_END))
     .flatMap((part) => splitAtSeparator(part, SEMICOLON))
-    .flatMap((part) => splitAtSeparator(part, separator))
+    .flatMap((part) =>
+      hasSemicolons && part.includes(':') ? part : splitAtSeparator(part, separator),
+    )
     .flatMap(splitOverlongTopic)
     .map((part) => part.trim().replace(LEADING_CONJUNCTION, '').replace(FINAL_ETC, ''))
     .filter(hasLetterOrDigit);
 }
 
 function splitOverlongTopic(text: string): string[] {
-  if (text.length <= TOPIC_TITLE_MAX_LENGTH) {
-    return [text];
-  }
-  const hyphenCount = countSeparators(text, [HYPHEN]);
-  const isHyphenSeparated =
-    hyphenCount >= SEPARATING_HYPHEN_MIN_COUNT && hyphenCount > countSeparators(text, [COMMA]);
-  return splitAtSeparator(text, isHyphenSeparated ? HYPHEN : COMMA);
+  return text.length > TOPIC_TITLE_MAX_LENGTH ? splitAtSeparator(text, COMMA) : [text];
 }
 
 /** Semicolons count as dashes: both leave commas inside the topics. */

@@ -17,6 +17,21 @@ test.each([
   ['splits between sentences', 'A, B, C. D', ['A', 'B', 'C', 'D']],
   ['strips a leading conjunction', 'A, B, and C', ['A', 'B', 'C']],
   ['drops "etc."', 'A, B, etc.', ['A', 'B']],
+  [
+    'splits at bare hyphens',
+    'Paging-swapping-caching-off-line storage-backups',
+    ['Paging', 'swapping', 'caching', 'off-line storage', 'backups'],
+  ],
+  [
+    'keeps a labelled list between semicolons',
+    'A; B: c, d, e, f, g; H, I',
+    ['A', 'B: c, d, e, f, g', 'H', 'I'],
+  ],
+  [
+    'keeps verbs with their shared object',
+    'Fonts, Opening, saving and closing files, Tables',
+    ['Fonts', 'Opening, saving and closing files', 'Tables'],
+  ],
   ['keeps a short item whole', '- A, B, C', ['A, B, C']],
   ['keeps a short unit title whole', 'Unit 1: A, B, C', ['A, B, C']],
 ])('%s', (_, text, expected) => {
