@@ -18,6 +18,9 @@ import type { SyllabusParseResult } from '@/modules/courses/model/syllabus/types
 
 export const SYLLABUS_MAX_LENGTH = 50_000;
 export const SYLLABUS_MAX_TOPIC_COUNT = 500;
+/** Text with more lines than this is rejected unparsed, with each line counted as a topic. */
+const MAX_LINE_COUNT = 5 * SYLLABUS_MAX_TOPIC_COUNT;
+const LINE_WITH_LETTER = /\p{L}.*/gu;
 
 /** Applied in order. A step never removes a line: it joins it, splits it or sets its skipReason. */
 const OUTLINE_STEPS = [
@@ -43,6 +46,10 @@ const OUTLINE_STEPS = [
 export function parseSyllabus(text: string): SyllabusParseResult {
   if (text.length > SYLLABUS_MAX_LENGTH) {
     return { status: 'text_too_long' };
+  }
+  const lineCount = text.match(LINE_WITH_LETTER)?.length ?? 0;
+  if (lineCount > MAX_LINE_COUNT) {
+    return { status: 'too_many_topics', topicCount: lineCount };
   }
   const outline = parseOutline(flattenTables(normalizeLines(text)));
   const lines = OUTLINE_STEPS.reduce((current, applyStep) => applyStep(current), outline);
