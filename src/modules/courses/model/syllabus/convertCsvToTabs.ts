@@ -4,17 +4,14 @@ import { findTopicColumnIndex } from '@/modules/courses/model/syllabus/findTopic
 const DELIMITER = /[,;](?! )/;
 const QUOTED_TEXT_OR_DELIMITER = /"[^"]*"|[,;](?! )/g;
 
-/** Replaces CSV delimiters with tabs, from the first header that names a topic column onwards. */
+/** Replaces CSV delimiters with tabs if text has a CSV header that names a topic column. */
 export function convertCsvToTabs(text: string): string {
   const header = text.split('\n').find(isCsvHeader);
   if (header === undefined) {
     return text;
   }
   const delimiter = DELIMITER.exec(header)?.[0];
-  const startIndex = text.indexOf(header);
-  return text.replace(QUOTED_TEXT_OR_DELIMITER, (match, index: number) =>
-    index >= startIndex && match === delimiter ? '\t' : match,
-  );
+  return text.replace(QUOTED_TEXT_OR_DELIMITER, (match) => (match === delimiter ? '\t' : match));
 }
 
 function isCsvHeader(line: string): boolean {

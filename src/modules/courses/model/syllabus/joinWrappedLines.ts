@@ -10,8 +10,8 @@ const FINAL_SEPARATOR = /(?:[,;–—]|(?<!:)-)$/;
 const FINAL_CONNECTIVE = / (?:and|of|the|&)$/;
 const FINAL_PUNCTUATION = /[.।。?!:]$/;
 const FINAL_WORD_HYPHEN = /\p{L}-$/u;
-// A label such as "Network Layer:" starts a new paragraph.
-const LABEL_START = /^[\p{L} ]{1,40}:/u;
+// A label such as "Network Layer:" starts a paragraph. A single word may be a wrapped label.
+const LABEL_START = /^\p{L}+ [\p{L} ]{1,30}:/u;
 const LOWER_CASE_START = /^\p{Ll}/u;
 
 /** Joins the lines that a PDF or an editor broke at the edge of the page. */

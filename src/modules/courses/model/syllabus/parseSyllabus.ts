@@ -3,7 +3,6 @@ import { cleanLines } from '@/modules/courses/model/syllabus/cleanLines';
 import { flattenTables } from '@/modules/courses/model/syllabus/flattenTables';
 import { joinWrappedLines } from '@/modules/courses/model/syllabus/joinWrappedLines';
 import { markParagraphs } from '@/modules/courses/model/syllabus/markParagraphs';
-import { nestUnmarkedLists } from '@/modules/courses/model/syllabus/nestUnmarkedLists';
 import { normalizeLines } from '@/modules/courses/model/syllabus/normalizeLines';
 import { parseOutline } from '@/modules/courses/model/syllabus/parseOutline';
 import { resolveDuplicates } from '@/modules/courses/model/syllabus/resolveDuplicates';
@@ -31,7 +30,6 @@ const OUTLINE_STEPS = [
   skipSections,
   skipProse,
   markParagraphs,
-  nestUnmarkedLists,
   skipParents,
   skipPreamble,
   splitTopicLists,

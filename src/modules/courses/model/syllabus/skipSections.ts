@@ -62,14 +62,15 @@ function isOutsideSection(
   next: OutlineLine | undefined,
   { skipReason, title, items }: Section,
 ): boolean {
-  if (line.kind === 'unit' || line.kind === 'heading' || isSiblingItem(line, title, items.length)) {
+  const firstItem = items[0];
+  const itemCount = firstItem?.level === title.level ? items.length : 0;
+  if (line.kind === 'unit' || line.kind === 'heading' || isSiblingItem(line, title, itemCount)) {
     return true;
   }
   // A book title above its authors and publisher has the same shape.
   if (skipReason !== 'reference_section' && isParagraphTitle(line, next)) {
     return true;
   }
-  const firstItem = items[0];
   return firstItem !== undefined && line.isAfterBlankLine && line.level < firstItem.level;
 }
 
@@ -81,5 +82,7 @@ function isSiblingItem(line: OutlineLine, title: OutlineLine, itemCount: number)
 
 function isParagraphTitle({ text }: OutlineLine, next: OutlineLine | undefined): boolean {
   const isTitle = text.length < FULL_LINE_MIN_LENGTH && !text.endsWith('.');
-  return isTitle && next?.kind === 'plain' && isSeparatedList(next.text);
+  return (
+    isTitle && next?.kind === 'plain' && next.skipReason === null && isSeparatedList(next.text)
+  );
 }

@@ -4,7 +4,7 @@ test.each([
   ['converts commas', 'Week,Topic\n1,DNS', 'Week\tTopic\n1\tDNS'],
   ['converts only the delimiter of the header', 'Week;Topic\n1;A,B', 'Week\tTopic\n1\tA,B'],
   ['keeps a quoted delimiter', '"No","Topic"\n1,"A,B"', '"No"\t"Topic"\n1\t"A,B"'],
-  ['keeps the text above the header', 'A,B\nNo,Topic', 'A,B\nNo\tTopic'],
+  ['converts the rows above the header', 'A,B\nNo,Topic', 'A\tB\nNo\tTopic'],
 ])('%s', (_, text, expected) => {
   expect(convertCsvToTabs(text)).toBe(expected);
 });

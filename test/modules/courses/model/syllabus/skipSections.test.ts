@@ -35,7 +35,7 @@ test.each(['References', '3. References', '## Activities'])('keeps %j as a topic
 });
 
 test.each([
-  ['bullets', ['2. Course Outcomes', '- Build a site', '3. Networks']],
+  ['bullets', ['1. Course Outcomes', '- Build a site', '2. Networks']],
   ['its own numbering', ['2. Course Outcomes', '1. Build a site', '3. Networks']],
   ['indented bullets', ['- Objectives:', '  - Build a site', '- Networks']],
 ])('skips a section with a list item as its title and %s', (_, texts) => {
