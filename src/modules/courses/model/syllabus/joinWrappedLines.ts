@@ -10,8 +10,7 @@ const FINAL_SEPARATOR = /(?:[,;–—]|(?<!:)-)$/;
 const FINAL_CONNECTIVE = / (?:and|of|the|&)$/;
 const FINAL_PUNCTUATION = /[.।。?!:]$/;
 const FINAL_WORD_HYPHEN = /\p{L}-$/u;
-// A label such as "Network Layer:" starts a paragraph. A single word may be a wrapped label.
-const LABEL_START = /^\p{L}+ [\p{L} ]{1,30}:/u;
+const LABEL_START = /^\p{Lu}[\p{L} ]{1,40}:/u;
 const LOWER_CASE_START = /^\p{Ll}/u;
 
 /** Joins the lines that a PDF or an editor broke at the edge of the page. */
@@ -37,6 +36,10 @@ function isContinuation(line: OutlineLine, target: OutlineLine, previousText: st
   if (isAfterHeading || line.isAfterBlankLine || line.skipReason !== null) {
     return false;
   }
+  // After a paragraph with a label, such as "Cabling:", the next label starts another paragraph.
+  if (LABEL_START.test(line.text) && LABEL_START.test(target.text)) {
+    return false;
+  }
   // A separator that wrapped to the start of a line was parsed as a bullet.
   if (line.marker === '–') {
     return target.kind === 'plain' && previousText.includes(' – ');
@@ -57,6 +60,6 @@ function isWrapped(text: string, nextText: string): boolean {
   }
   return (
     LOWER_CASE_START.test(nextText) ||
-    (text.length <= WRAPPED_LINE_MAX_LENGTH && isSeparatedList(text) && !LABEL_START.test(nextText))
+    (text.length <= WRAPPED_LINE_MAX_LENGTH && isSeparatedList(text))
   );
 }
