@@ -10,7 +10,6 @@ export function FieldError({ message }: { message: string }): ReactNode {
   useAnnouncement(message);
   return (
     <Row gap="xs" style={styles.error}>
-      {' '}
       <Icon name="alert-circle" color="danger" />
       <Text role="alert" variant="small" color="danger">
         {message}
