@@ -2,7 +2,9 @@ import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 
-// expo-router's testing library replaces Reanimated with this mock, which lacks useReducedMotion.
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+
+// Reanimated's mock, which expo-router's testing library also installs, lacks useReducedMotion.
 jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: jest.fn(() => false),

@@ -1,5 +1,6 @@
 import { useEffect, useImperativeHandle, useRef, useState, type ReactNode } from 'react';
 import {
+  Keyboard,
   StyleSheet,
   type TextInput as NativeTextInput,
   type TextInputProps,
@@ -83,9 +84,15 @@ export function TextField(props: TextFieldOptions & FieldBinding<string>): React
 
   // A change of `value`, `error` or the viewport can each push the field under the keyboard.
   useEffect(() => {
-    if (isFocused) {
-      scrollIntoView(fieldRef.current);
+    if (!isFocused) {
+      return undefined;
     }
+    scrollIntoView(fieldRef.current);
+    // iOS clamps the offset to the old viewport until the keyboard's animation has ended.
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollIntoView(fieldRef.current),
+    );
+    return () => subscription.remove();
   }, [isFocused, value, error, scrollIntoView]);
 
   return (
