@@ -1,5 +1,4 @@
-import { createContext, useCallback, useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { createContext, useState, type ReactNode } from 'react';
 
 import { Overlay } from '@/components/overlay/Overlay';
 import { OverlayButtons } from '@/components/overlay/OverlayButtons';
@@ -27,11 +26,6 @@ export function useConfirmation(): RequestConfirmation {
 export function ConfirmationProvider({ children }: { children: ReactNode }): ReactNode {
   const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
 
-  const requestConfirmation = useCallback<RequestConfirmation>((request) => {
-    Keyboard.dismiss();
-    setConfirmation(request);
-  }, []);
-
   function handleClose(): void {
     setConfirmation(null);
   }
@@ -42,7 +36,7 @@ export function ConfirmationProvider({ children }: { children: ReactNode }): Rea
   }
 
   return (
-    <ConfirmationContext value={requestConfirmation}>
+    <ConfirmationContext value={setConfirmation}>
       {children}
       {confirmation && (
         <Overlay

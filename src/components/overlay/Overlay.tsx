@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -43,6 +43,9 @@ export function Overlay({
   const paddingBottom = useSafeBottomInset();
   useOverlayRegistration();
 
+  // KeyboardAvoider does not avoid a keyboard that was open before it mounted.
+  useEffect(() => Keyboard.dismiss(), []);
+
   return (
     <Modal
       transparent
@@ -51,9 +54,17 @@ export function Overlay({
       animationType={isMotionReduced ? 'none' : 'fade'}
       onRequestClose={onClose}
     >
-      <KeyboardAvoider style={styles.scrim} onAccessibilityEscape={onClose}>
+      {/* A collapsable view is not the native parent of its children, and gets no escape gesture. */}
+      <KeyboardAvoider collapsable={false} style={styles.scrim} onAccessibilityEscape={onClose}>
         <View style={[styles.frame, { paddingTop, paddingBottom }]}>
-          <Pressable role="button" aria-label="Close" onPress={onClose} style={styles.backdrop} />
+          {/* Without onAccessibilityTap, VoiceOver taps the center, which the panel covers. */}
+          <Pressable
+            role="button"
+            aria-label="Close"
+            onPress={onClose}
+            onAccessibilityTap={onClose}
+            style={styles.backdrop}
+          />
           <View style={[styles.panel, styles[variant]]}>
             <ViewportScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
               {illustration}

@@ -1,0 +1,57 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { POPULATED_DATA } from '@test/fixtures/populatedData';
+import { pressButton } from '@test/support/interactions';
+import { listNativeViews } from '@test/support/nativeEvents';
+import { COURSE_ID } from '@test/support/recordBuilders';
+import { renderApp } from '@test/support/renderApp';
+
+const COURSE_ROUTE = `/course/${COURSE_ID}`;
+
+async function openOverlay(route = COURSE_ROUTE, buttonName = 'Subnetting') {
+  const app = await renderApp({ route, data: POPULATED_DATA });
+  await pressButton(buttonName);
+  return app;
+}
+
+it.each([
+  [COURSE_ROUTE, 'Subnetting'],
+  [COURSE_ROUTE, 'Delete'],
+  ['/slot/slot', 'Course'],
+  ['/settings', 'Appearance'],
+  ['/settings', 'Weekly target'],
+  ['/settings', 'Delete all data'],
+])('on %s, Android Back closes only the overlay of %s', async (route, buttonName) => {
+  const { getPathname, storage } = await openOverlay(route, buttonName);
+  // Android delivers Back to the Modal's own window.
+  await act(async () => fireEvent(listNativeViews('Modal')[0]!, 'requestClose'));
+  expect(listNativeViews('Modal')).toHaveLength(0);
+  expect(getPathname()).toBe(route);
+  expect(storage.writtenKeys).toEqual([]);
+});
+
+it.each(['press', 'accessibilityTap', 'accessibilityEscape'])(
+  'closes on the %s event of the backdrop',
+  async (eventName) => {
+    await openOverlay();
+    await act(async () => fireEvent(screen.getByRole('button', { name: 'Close' }), eventName));
+    expect(listNativeViews('Modal')).toHaveLength(0);
+  },
+);
+
+it('dismisses a keyboard that is already open', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  await openOverlay();
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+});
+
+it.each([
+  ['none', true],
+  ['fade', false],
+])('uses the animation "%s" when Reduce Motion is %s', async (animation, isMotionReduced) => {
+  jest.mocked(useReducedMotion).mockReturnValue(isMotionReduced);
+  await openOverlay();
+  expect(listNativeViews('Modal')[0]).toHaveProp('animationType', animation);
+});
