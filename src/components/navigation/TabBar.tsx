@@ -5,14 +5,13 @@ import { Platform, View } from 'react-native';
 import { useSafeBottomInset } from '@/components/layout/bottomInsets';
 import { Gradient } from '@/components/layout/Gradient';
 import { TABS } from '@/components/navigation/tabs';
+import { ChartLabel } from '@/components/ui/ChartLabel';
 import { Icon } from '@/components/ui/Icon';
 import { SelectionIndicator } from '@/components/ui/SelectionIndicator';
-import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { createStylesHook } from '@/theme/createStylesHook';
 import { useTheme } from '@/theme/theme';
 import { BORDER_WIDTH, RADIUS, SIZE, SPACING } from '@/theme/tokens';
-import { MAX_FONT_SCALE } from '@/theme/typography';
 
 /** React Native maps the `tab` role to no VoiceOver trait. */
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
@@ -42,15 +41,9 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
                 style={styles.tab}
               >
                 <Icon name={isSelected ? tab.selectedIcon : tab.icon} color={color} size="lg" />
-                <Text
-                  variant="micro"
-                  color={color}
-                  numberOfLines={1}
-                  adjustsFontSizeToFit
-                  maxFontSizeMultiplier={MAX_FONT_SCALE.fixed}
-                >
+                <ChartLabel variant="micro" color={color} adjustsFontSizeToFit>
                   {tab.label}
-                </Text>
+                </ChartLabel>
               </Touchable>
             );
           })}

@@ -1,16 +1,23 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Text, type TextProps } from '@/components/ui/Text';
-import { MAX_FONT_SCALE } from '@/theme/typography';
+import { MAX_FONT_SCALE, TEXT_VARIANTS } from '@/theme/typography';
 
-/** Text in a column of fixed width. */
-export function ChartLabel(textProps: TextProps): ReactNode {
+/**
+ * Text in a box of fixed size. It applies the font scale itself, because on Android
+ * `maxFontSizeMultiplier` limits the font size but not the line height.
+ */
+export function ChartLabel({ variant = 'caption', style, ...textProps }: TextProps): ReactNode {
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE.fixed);
+  const { fontSize, lineHeight } = TEXT_VARIANTS[variant];
   return (
     <Text
-      variant="caption"
+      variant={variant}
       color="muted"
       numberOfLines={1}
-      maxFontSizeMultiplier={MAX_FONT_SCALE.fixed}
+      allowFontScaling={false}
+      style={[{ fontSize: fontSize * fontScale, lineHeight: lineHeight * fontScale }, style]}
       {...textProps}
     />
   );
