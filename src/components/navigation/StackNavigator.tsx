@@ -1,10 +1,12 @@
 import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useTheme } from '@/theme/theme';
 
 export function StackNavigator(): ReactNode {
   const { colorScheme, colors } = useTheme();
+  const animation = useReducedMotion() ? 'none' : 'default';
   // The navigators paint this background during transitions.
   const navigationTheme = {
     ...DefaultTheme,
@@ -13,7 +15,7 @@ export function StackNavigator(): ReactNode {
   };
   return (
     <ThemeProvider value={navigationTheme}>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack screenOptions={{ headerShown: false, animation }} />
     </ThemeProvider>
   );
 }

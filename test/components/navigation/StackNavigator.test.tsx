@@ -1,0 +1,130 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { POPULATED_DATA } from '@test/fixtures/populatedData';
+import { fillField, pressButton } from '@test/support/interactions';
+import { listNativeViews, performSystemBack } from '@test/support/nativeEvents';
+import { COURSE_ID } from '@test/support/recordBuilders';
+import { renderApp } from '@test/support/renderApp';
+
+const COURSE_ROUTE = `/course/${COURSE_ID}`;
+
+function renderRoute(route: string) {
+  return renderApp({ route, data: { ...POPULATED_DATA, noteDraft: null } });
+}
+
+/** The second tap reaches the same control, as it does before the transition starts. */
+async function doubleTapButton(name: string | RegExp) {
+  const button = screen.getAllByRole('button', { name }).at(-1)!;
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+}
+
+describe('a double tap', () => {
+  it.each([
+    ['/', 'Settings', '/settings'],
+    ['/courses', 'Add course', '/course/new'],
+    ['/courses', /^NET101/, COURSE_ROUTE],
+    [COURSE_ROUTE, 'Add class', '/slot/new'],
+  ])('on %s opens %s once', async (route, buttonName, expectedPathname) => {
+    const { getPathname } = await renderRoute(route);
+    await doubleTapButton(buttonName);
+    expect(getPathname()).toBe(expectedPathname);
+    await performSystemBack();
+    expect(getPathname()).toBe(route);
+  });
+
+  it.each([
+    ['Back', /Subnetting basics/],
+    ['Cancel', 'Edit'],
+  ])('on %s pops one screen', async (closeButtonName, openButtonName) => {
+    const { getPathname } = await renderRoute(COURSE_ROUTE);
+    await pressButton(openButtonName);
+    await doubleTapButton(closeButtonName);
+    expect(getPathname()).toBe(COURSE_ROUTE);
+  });
+});
+
+describe('system Back', () => {
+  it('does not return to a saved form', async () => {
+    const { getPathname } = await renderRoute('/courses');
+    await pressButton('Add course');
+    await fillField('Course code', 'ANA140');
+    await fillField('Course name', 'Web Analytics');
+    await pressButton('Save');
+    await performSystemBack();
+    expect(getPathname()).toBe('/courses');
+  });
+
+  it('does not return to a deleted note', async () => {
+    const { getPathname } = await renderRoute('/courses');
+    await pressButton(/^NET101/);
+    await pressButton(/Subnetting basics/);
+    await pressButton('Delete');
+    await performSystemBack();
+    expect(getPathname()).toBe('/courses');
+  });
+
+  it('leaves an unchanged form without asking', async () => {
+    const { getPathname } = await renderRoute('/course/new');
+    await performSystemBack();
+    expect(getPathname()).toBe('/');
+  });
+});
+
+describe('system Back on an edited form', () => {
+  async function leaveEditedForm() {
+    const app = await renderRoute('/course/new');
+    await fillField('Course code', 'ANA140');
+    await performSystemBack();
+    return app;
+  }
+
+  it('asks before discarding', async () => {
+    await leaveEditedForm();
+    expect(screen.getByRole('heading', { name: 'Discard changes?' })).toBeOnTheScreen();
+  });
+
+  it('keeps the input after "Keep editing"', async () => {
+    await leaveEditedForm();
+    await pressButton('Keep editing');
+    expect(screen.getByLabelText('Course code')).toHaveDisplayValue('ANA140');
+  });
+
+  it('asks again after "Keep editing"', async () => {
+    await leaveEditedForm();
+    await pressButton('Keep editing');
+    await performSystemBack();
+    expect(screen.getByRole('heading', { name: 'Discard changes?' })).toBeOnTheScreen();
+  });
+
+  it('leaves after "Discard"', async () => {
+    const { getPathname } = await leaveEditedForm();
+    await pressButton('Discard');
+    expect(getPathname()).toBe('/');
+  });
+});
+
+describe('an unknown route', () => {
+  it('shows the not-found state', async () => {
+    await renderRoute('/unknown/page');
+    expect(screen.getByRole('heading', { name: 'Page not found' })).toBeOnTheScreen();
+  });
+
+  it('goes back to the Dashboard', async () => {
+    const { getPathname } = await renderRoute('/unknown/page');
+    await pressButton('Go back');
+    expect(getPathname()).toBe('/');
+  });
+});
+
+it.each([
+  ['none', true],
+  ['default', false],
+])('uses the transition "%s" when Reduce Motion is %s', async (animation, isMotionReduced) => {
+  jest.mocked(useReducedMotion).mockReturnValue(isMotionReduced);
+  await renderRoute('/settings');
+  expect(listNativeViews('RNSScreen').at(-1)).toHaveProp('stackAnimation', animation);
+});
