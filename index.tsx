@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { App } from '@/App';
 import { AndroidDateTimePicker } from '@/device/AndroidDateTimePicker';
 import { generateId } from '@/device/generateId';
+import { getAccessibleTimeout } from '@/device/getAccessibleTimeout';
 import { IosDateTimePicker } from '@/device/IosDateTimePicker';
 import { openMmkvStorage } from '@/device/openMmkvStorage';
 import { playHapticFeedback } from '@/device/playHapticFeedback';
@@ -16,6 +17,7 @@ const DEVICE_SERVICES: Services = {
   generateId,
   playHapticFeedback,
   setNativeAppearance,
+  getAccessibleTimeout,
   DateTimePicker: Platform.OS === 'android' ? AndroidDateTimePicker : IosDateTimePicker,
 };
 

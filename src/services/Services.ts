@@ -26,6 +26,8 @@ export type Services = {
   playHapticFeedback: () => void;
   /** Themes the views that the system draws, such as the keyboard and Android's pickers. */
   setNativeAppearance: (appearance: AppearancePreference) => void;
+  /** Lengthens `timeoutMs` as the accessibility settings require, on a device that has them. */
+  getAccessibleTimeout?: (timeoutMs: number) => Promise<number>;
   /** The picker is open for as long as this component is mounted. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
 };
