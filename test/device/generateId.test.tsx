@@ -1,0 +1,7 @@
+import { generateId } from '@/device/generateId';
+
+jest.mock('expo-crypto', () => ({ randomUUID: () => 'native-uuid' }));
+
+it('takes the ID from expo-crypto, since Hermes has no crypto global', () => {
+  expect(generateId()).toBe('native-uuid');
+});
