@@ -11,9 +11,9 @@ import { useActions } from '@/store/StoreContext';
 const CONFIRMATION_WORD = 'DELETE';
 
 function validateConfirmation(text: string): string | undefined {
-  return text.trim().toUpperCase() === CONFIRMATION_WORD
+  return text.trim() === CONFIRMATION_WORD
     ? undefined
-    : `Type the word ${CONFIRMATION_WORD} first`;
+    : `Type ${CONFIRMATION_WORD} in capital letters`;
 }
 
 export function DeleteAllDataCard(): ReactNode {
