@@ -13,7 +13,7 @@ export function ColorField({ value, onChange }: FieldBinding<CourseColorName>): 
   const { container, foreground } = useTheme().colors;
   return (
     <LabeledField label="Color">
-      <View role="radiogroup" style={styles.swatches}>
+      <View role="radiogroup" aria-label="Color" style={styles.swatches}>
         {COURSE_COLOR_NAMES.map((color) => {
           const isSelected = color === value;
           const borderColor = isSelected ? foreground[color] : container[color];

@@ -2,31 +2,30 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ROUTES } from '@/components/navigation/routes';
-import { useCloseScreen } from '@/components/navigation/useCloseScreen';
 import { useConfirmation } from '@/components/overlay/ConfirmationProvider';
 import { IconButton } from '@/components/ui/IconButton';
 import { isActiveCourse, type Course } from '@/domain/course';
 import { describeCourseDeletion } from '@/modules/courses/model/describeCourseDeletion';
 import { useActions, useStoreState } from '@/store/StoreContext';
 
-export function CourseActionButtons({ course }: { course: Course }): ReactNode {
+type CourseActionButtonsProps = { course: Course; onDeleteConfirmed: () => void };
+
+export function CourseActionButtons({
+  course,
+  onDeleteConfirmed,
+}: CourseActionButtonsProps): ReactNode {
   const topics = useStoreState((state) => state.topics);
   const slots = useStoreState((state) => state.slots);
   const notes = useStoreState((state) => state.notes);
-  const { archiveCourse, deleteCourse } = useActions();
+  const { archiveCourse } = useActions();
   const requestConfirmation = useConfirmation();
-  const closeScreen = useCloseScreen();
 
   function handleDelete(): void {
     requestConfirmation({
       title: `Delete ${course.code}?`,
       message: describeCourseDeletion(course.id, { topics, slots, notes }),
       confirmLabel: 'Delete',
-      onConfirm: () => {
-        if (deleteCourse(course.id).status === 'saved') {
-          closeScreen();
-        }
-      },
+      onConfirm: onDeleteConfirmed,
     });
   }
 

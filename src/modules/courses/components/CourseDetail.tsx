@@ -3,48 +3,39 @@ import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { FieldHandle } from '@/components/form/fieldTypes';
-import { ScreenList } from '@/components/layout/ScreenList';
 import { ROUTES } from '@/components/navigation/routes';
 import { Column } from '@/components/ui/Column';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import type { Course } from '@/domain/course';
-import type { Topic } from '@/domain/topic';
 import { CourseOverview } from '@/modules/courses/components/CourseOverview';
 import { CourseProgressSummary } from '@/modules/courses/components/CourseProgressSummary';
 import { NoTopicsCard } from '@/modules/courses/components/NoTopicsCard';
 import { TopicFilterChips } from '@/modules/courses/components/TopicFilterChips';
 import { TopicInput } from '@/modules/courses/components/TopicInput';
-import { TopicMenu } from '@/modules/courses/components/TopicMenu';
-import { TopicRow } from '@/modules/courses/components/TopicRow';
+import { TopicList } from '@/modules/courses/components/TopicList';
 import { useCourseTopics } from '@/modules/courses/hooks/useCourseTopics';
-import type { TopicMenuState, TopicPosition } from '@/modules/courses/hooks/useTopicCommands';
 import { useTopicFilter } from '@/modules/courses/hooks/useTopicFilter';
 import { countTopics } from '@/modules/courses/model/topicProgress';
 import { LatestNotesSection } from '@/modules/notes/components/LatestNotesSection';
 import { WeeklyClassesSection } from '@/modules/timetable/components/WeeklyClassesSection';
 import { SPACING } from '@/theme/tokens';
 
-export function CourseDetail({ course }: { course: Course }): ReactNode {
+type CourseDetailProps = {
+  course: Course;
+  /** Reports whether the topic input holds unsaved text. */
+  onDirtyChange: (isDirty: boolean) => void;
+};
+
+export function CourseDetail({ course, onDirtyChange }: CourseDetailProps): ReactNode {
   const topics = useCourseTopics(course.id);
   const { selectedStatus, visibleTopics, selectStatus, retainTopic } = useTopicFilter(topics);
-  const [menu, setMenu] = useState<TopicMenuState | null>(null);
   const [isAdding, setIsAdding] = useState(false);
   const inputRef = useRef<FieldHandle>(null);
 
   const topicCounts = countTopics(topics);
   const hasTopics = topics.length > 0;
-  const menuIndex = visibleTopics.findIndex((topic) => topic.id === menu?.topicId);
-  const menuTopic = visibleTopics[menuIndex];
-
-  function getPosition(topic: Topic, index: number): TopicPosition {
-    return {
-      topic,
-      previousTopicId: visibleTopics[index - 1]?.id,
-      nextTopicId: visibleTopics[index + 1]?.id,
-    };
-  }
 
   function handleClearFilter(): void {
     selectStatus(null);
@@ -87,6 +78,7 @@ export function CourseDetail({ course }: { course: Course }): ReactNode {
         <TopicInput
           courseId={course.id}
           focusRef={inputRef}
+          onDirtyChange={onDirtyChange}
           onAdded={handleClearFilter}
           onClose={() => setIsAdding(false)}
         />
@@ -101,39 +93,22 @@ export function CourseDetail({ course }: { course: Course }): ReactNode {
     </Column>
   );
 
+  const emptyState = (
+    <NoTopicsCard
+      isFiltered={hasTopics}
+      onClearFilter={handleClearFilter}
+      onPasteSyllabus={handlePasteSyllabus}
+    />
+  );
+
   return (
-    <>
-      <ScreenList
-        data={visibleTopics}
-        keyExtractor={(topic) => topic.id}
-        renderItem={({ item, index }) => (
-          <TopicRow
-            {...getPosition(item, index)}
-            onOpenMenu={setMenu}
-            onStatusChange={retainTopic}
-          />
-        )}
-        ListHeaderComponent={header}
-        ListEmptyComponent={
-          isAdding ? null : (
-            <NoTopicsCard
-              isFiltered={hasTopics}
-              onClearFilter={handleClearFilter}
-              onPasteSyllabus={handlePasteSyllabus}
-            />
-          )
-        }
-        ListFooterComponent={footer}
-      />
-      {menu && menuTopic && (
-        <TopicMenu
-          {...getPosition(menuTopic, menuIndex)}
-          positionText={`Topic ${menuIndex + 1} of ${visibleTopics.length}`}
-          isRenaming={menu.isRenaming}
-          onChange={setMenu}
-        />
-      )}
-    </>
+    <TopicList
+      topics={visibleTopics}
+      onStatusChange={retainTopic}
+      ListHeaderComponent={header}
+      ListEmptyComponent={isAdding ? null : emptyState}
+      ListFooterComponent={footer}
+    />
   );
 }
 

@@ -1,4 +1,11 @@
-import { useCallback, useState, type Dispatch, type ReactNode, type SetStateAction } from 'react';
+import {
+  useCallback,
+  useRef,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 
 import { FieldError } from '@/components/form/FieldError';
 import { ScreenFooter } from '@/components/layout/ScreenFooter';
@@ -9,7 +16,10 @@ import { normalizeLine } from '@/domain/validation';
 import { formatCount } from '@/lib/numberFormat';
 import { upsertRecord } from '@/lib/records';
 import { ReviewItemList } from '@/modules/courses/components/ReviewItemList';
-import { TopicTitlePrompt } from '@/modules/courses/components/TopicTitlePrompt';
+import {
+  TopicTitlePrompt,
+  type TopicTitlePromptHandle,
+} from '@/modules/courses/components/TopicTitlePrompt';
 import {
   getReviewItemError,
   isFoundTopic,
@@ -25,6 +35,7 @@ type SyllabusReviewStepProps = {
 export function SyllabusReviewStep({ items, setItems, onAdd }: SyllabusReviewStepProps): ReactNode {
   const [editedItem, setEditedItem] = useState<ReviewItem | null>(null);
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const promptRef = useRef<TopicTitlePromptHandle>(null);
   const selectedTitles = items.filter((item) => item.isSelected).map((item) => item.title);
 
   const handleItemChange = useCallback(
@@ -77,8 +88,13 @@ export function SyllabusReviewStep({ items, setItems, onAdd }: SyllabusReviewSte
         <Button label={`Add ${formatCount(selectedTitles.length, 'topic')}`} onPress={handleAdd} />
       </ScreenFooter>
       {editedItem && (
-        <Overlay variant="dialog" title="Edit topic" onClose={handleCloseEditor}>
+        <Overlay
+          variant="dialog"
+          title="Edit topic"
+          onClose={() => promptRef.current?.requestClose()}
+        >
           <TopicTitlePrompt
+            ref={promptRef}
             title={editedItem.title}
             onConfirm={(text) => handleTitleChange(editedItem, text)}
             onCancel={handleCloseEditor}

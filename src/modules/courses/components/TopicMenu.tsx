@@ -1,9 +1,12 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 
 import { Overlay } from '@/components/overlay/Overlay';
 import { SheetRows } from '@/components/overlay/SheetRows';
 import { PressableRow } from '@/components/ui/PressableRow';
-import { TopicTitlePrompt } from '@/modules/courses/components/TopicTitlePrompt';
+import {
+  TopicTitlePrompt,
+  type TopicTitlePromptHandle,
+} from '@/modules/courses/components/TopicTitlePrompt';
 import {
   useTopicCommands,
   type TopicMenuState,
@@ -27,6 +30,7 @@ export function TopicMenu({
   const { topic } = position;
   const { renameTopic } = useActions();
   const commands = useTopicCommands(position, onChange);
+  const promptRef = useRef<TopicTitlePromptHandle>(null);
 
   function handleClose(): void {
     onChange(null);
@@ -40,8 +44,17 @@ export function TopicMenu({
 
   if (isRenaming) {
     return (
-      <Overlay variant="dialog" title="Rename topic" onClose={handleClose}>
-        <TopicTitlePrompt title={topic.title} onConfirm={handleRename} onCancel={handleClose} />
+      <Overlay
+        variant="dialog"
+        title="Rename topic"
+        onClose={() => promptRef.current?.requestClose()}
+      >
+        <TopicTitlePrompt
+          ref={promptRef}
+          title={topic.title}
+          onConfirm={handleRename}
+          onCancel={handleClose}
+        />
       </Overlay>
     );
   }
