@@ -1,0 +1,136 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { SAVE_FAILURE_MESSAGE } from '@/store/createActionContext';
+import {
+  buildTopics,
+  listTopicTitles,
+  renderCourseDetail,
+} from '@test/modules/courses/courseScreens';
+import { fillField, pressButton, pressControl } from '@test/support/interactions';
+
+const TITLES = ['Subnetting', 'Routing', 'DNS'];
+const DATA = { topics: buildTopics(TITLES) };
+
+async function longPressTopic(topicId: string) {
+  await act(async () => fireGestureHandler(getByGestureTestId(topicId), [{ state: State.ACTIVE }]));
+}
+
+async function openMenu(topicId: string) {
+  const app = await renderCourseDetail(DATA);
+  await longPressTopic(topicId);
+  return app;
+}
+
+describe('moving', () => {
+  it('stays open so that a topic moves several rows', async () => {
+    await openMenu('DNS');
+    await pressButton('Move up');
+    await pressButton('Move up');
+    await pressButton('Close');
+    expect(listTopicTitles()).toEqual(['DNS', 'Subnetting', 'Routing']);
+  });
+
+  it('disables Move down once the topic is last', async () => {
+    await openMenu('Routing');
+    await pressButton('Move down');
+    expect(screen.getByText('Topic 3 of 3')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Move down' })).toBeDisabled();
+  });
+
+  it('moves past topics that the filter hides', async () => {
+    await renderCourseDetail(DATA);
+    await pressButton('Routing, Not Started');
+    await pressControl('radio', 'Not Started 2');
+    await pressButton(/^DNS$/);
+    await pressButton('Move up');
+    await pressButton('Close');
+    expect(listTopicTitles()).toEqual(['DNS', 'Subnetting']);
+  });
+});
+
+describe('deleting', () => {
+  it('removes the topic', async () => {
+    await openMenu('Routing');
+    await pressButton('Delete');
+    expect(listTopicTitles()).toEqual(['Subnetting', 'DNS']);
+  });
+
+  it('restores the position after Undo', async () => {
+    await openMenu('Routing');
+    await pressButton('Delete');
+    await pressButton('Undo');
+    expect(listTopicTitles()).toEqual(TITLES);
+  });
+});
+
+describe('renaming', () => {
+  async function typeTitle(title: string) {
+    const app = await openMenu('Routing');
+    await pressButton('Rename');
+    await fillField('Topic title', title);
+    return app;
+  }
+
+  it('saves the title', async () => {
+    await typeTitle('OSPF');
+    await pressButton('Save');
+    expect(listTopicTitles()).toEqual(['Subnetting', 'OSPF', 'DNS']);
+  });
+
+  it('rejects a blank title', async () => {
+    await typeTitle(' ');
+    await pressButton('Save');
+    expect(screen.getByText('Enter a topic title')).toBeOnTheScreen();
+  });
+
+  it('keeps the title and shows the toast when the write fails', async () => {
+    const { storage } = await typeTitle('OSPF');
+    storage.failNextWrite();
+    await pressButton('Save');
+    expect(screen.getByText(SAVE_FAILURE_MESSAGE)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Topic title')).toHaveDisplayValue('OSPF');
+  });
+
+  it('keeps an edit after a tap outside and "Keep editing"', async () => {
+    await typeTitle('OSPF');
+    await pressButton('Close');
+    await pressButton('Keep editing');
+    expect(screen.getByLabelText('Topic title')).toHaveDisplayValue('OSPF');
+  });
+
+  it('closes without saving after a tap outside and Discard', async () => {
+    const { storage } = await typeTitle('OSPF');
+    await pressButton('Close');
+    await pressButton('Discard');
+    expect(screen.queryByLabelText('Topic title')).not.toBeOnTheScreen();
+    expect(storage.writtenKeys).toEqual([]);
+  });
+
+  it('closes without a question when the title is unchanged', async () => {
+    await typeTitle('Routing');
+    await pressButton('Close');
+    expect(screen.queryByLabelText('Topic title')).not.toBeOnTheScreen();
+  });
+});
+
+describe('accessibility actions', () => {
+  it('offers the commands that apply to the row', async () => {
+    await renderCourseDetail(DATA);
+    expect(screen.getByLabelText('Subnetting').props.accessibilityActions).toMatchObject([
+      { label: 'Rename' },
+      { label: 'Move down' },
+      { label: 'Delete' },
+    ]);
+  });
+
+  it('executes the chosen command', async () => {
+    await renderCourseDetail(DATA);
+    const event = { nativeEvent: { actionName: 'Move down' } };
+    await act(async () =>
+      fireEvent(screen.getByLabelText('Subnetting'), 'accessibilityAction', event),
+    );
+    expect(listTopicTitles()).toEqual(['Routing', 'Subnetting', 'DNS']);
+  });
+});
