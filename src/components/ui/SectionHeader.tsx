@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Row } from '@/components/ui/Row';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
+import { WRAPPING_COLUMN_STYLE } from '@/components/ui/useTextColumnStyle';
 import { SIZE, SPACING } from '@/theme/tokens';
 
 type SectionHeaderProps = {
@@ -29,5 +30,5 @@ export function SectionHeader({ title, tagLabel, children }: SectionHeaderProps)
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: SPACING.xs },
-  title: { flexGrow: 1, flexShrink: 1, minHeight: SIZE.touchTarget },
+  title: { ...WRAPPING_COLUMN_STYLE, minHeight: SIZE.touchTarget },
 });

@@ -1,0 +1,17 @@
+import { renderHook } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+
+import { useTextColumnStyle } from '@/components/ui/useTextColumnStyle';
+
+function renderStyle(fontScale: number) {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+  return renderHook(() => useTextColumnStyle(100)).result.current;
+}
+
+it('scales the flex basis with the font, up to the width of the row', () => {
+  expect(renderStyle(2)).toMatchObject({ flexBasis: 200, maxWidth: '100%' });
+});
+
+it('has no flexShrink, with which Yoga would ignore the flex basis', () => {
+  expect(renderStyle(1)).not.toHaveProperty('flexShrink');
+});
