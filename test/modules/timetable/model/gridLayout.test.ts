@@ -1,0 +1,62 @@
+import { createGridLayout, listHours } from '@/modules/timetable/model/gridLayout';
+import type { ScheduledClass } from '@/modules/timetable/model/scheduledClass';
+import { buildClass } from '@test/modules/timetable/model/buildClass';
+
+function listBlocks(classes: ScheduledClass[]) {
+  return createGridLayout(classes).days.flatMap((day) => day.blocks);
+}
+
+describe('createGridLayout', () => {
+  it('adds only the weekend days that have classes', () => {
+    const { days } = createGridLayout([buildClass('09:00', '10:00', { day: 7 })]);
+    expect(days.map(({ day }) => day)).toEqual([1, 2, 3, 4, 5, 7]);
+  });
+
+  it('covers 08:00 to 17:00 without classes', () => {
+    expect(createGridLayout([]).hourRange).toEqual({ startHour: 8, endHour: 17 });
+  });
+
+  it('extends the hours to the earliest and the latest class', () => {
+    const classes = [buildClass('06:30', '07:00'), buildClass('23:00', '23:59')];
+    expect(createGridLayout(classes).hourRange).toEqual({ startHour: 6, endHour: 24 });
+  });
+
+  it('reuses a column once its class has ended', () => {
+    const classes = [
+      buildClass('09:00', '10:00'),
+      buildClass('09:00', '12:00'),
+      buildClass('10:00', '11:00'),
+    ];
+    expect(listBlocks(classes)).toMatchObject([
+      { columnIndex: 0, columnCount: 2 },
+      { columnIndex: 1, columnCount: 2 },
+      { columnIndex: 0, columnCount: 2 },
+    ]);
+  });
+
+  it('gives the full width to a class that starts as an overlap ends', () => {
+    const classes = [
+      buildClass('09:00', '10:00'),
+      buildClass('09:00', '10:00'),
+      buildClass('10:00', '11:00'),
+    ];
+    expect(listBlocks(classes).map((block) => block.columnCount)).toEqual([2, 2, 1]);
+  });
+
+  it('keeps the minimum block of a short class from covering the next class', () => {
+    const classes = [buildClass('09:00', '09:05'), buildClass('09:05', '10:00')];
+    expect(listBlocks(classes).map((block) => block.columnIndex)).toEqual([0, 1]);
+  });
+
+  it('keeps the minimum block inside the day', () => {
+    expect(listBlocks([buildClass('23:58', '23:59')])).toMatchObject([
+      { startMinute: 1425, endMinute: 1440 },
+    ]);
+  });
+});
+
+describe('listHours', () => {
+  it('excludes endHour', () => {
+    expect(listHours({ startHour: 8, endHour: 11 })).toEqual([8, 9, 10]);
+  });
+});
