@@ -8,6 +8,7 @@ import { useFormField } from '@/components/form/useFormField';
 import { useRecordForm } from '@/components/form/useRecordForm';
 import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Row';
+import { isActiveCourse } from '@/domain/course';
 import { SLOT_KINDS, validateSlot, type SlotInput } from '@/domain/timetableSlot';
 import { DaysField } from '@/modules/timetable/components/DaysField';
 import { OverlapNotice } from '@/modules/timetable/components/OverlapNotice';
@@ -15,6 +16,7 @@ import { TimeRangeFields } from '@/modules/timetable/components/TimeRangeFields'
 import { SLOT_KIND_LABELS } from '@/modules/timetable/model/scheduledClass';
 import { findLastRoom } from '@/modules/timetable/model/slotDefaults';
 import { useRecordId } from '@/services/useRecordId';
+import { useCourse } from '@/store/selectorHooks';
 import { useActions, useStoreState } from '@/store/StoreContext';
 
 type SlotFormProps = {
@@ -40,6 +42,8 @@ export function SlotForm({ existingSlotId, defaultValues }: SlotFormProps): Reac
   const endTimeField = useFormField(form, 'endTime');
   const roomField = useFormField(form, 'room');
   const kindField = useFormField(form, 'kind');
+  const course = useCourse(courseField.value);
+  const isCourseArchived = course !== undefined && !isActiveCourse(course);
   const timeRange = { startTime: startTimeField.value, endTime: endTimeField.value };
 
   function handleCourseChange(courseId: string): void {
@@ -64,7 +68,9 @@ export function SlotForm({ existingSlotId, defaultValues }: SlotFormProps): Reac
       <CourseField {...courseField} onChange={handleCourseChange} />
       <DaysField {...daysField} canSelectMultiple={isNew} />
       <TimeRangeFields startField={startTimeField} endField={endTimeField} />
-      <OverlapNotice slotId={slotId} days={daysField.value} timeRange={timeRange} />
+      {!isCourseArchived && (
+        <OverlapNotice slotId={slotId} days={daysField.value} timeRange={timeRange} />
+      )}
       <TextField
         {...roomField}
         label="Room"
