@@ -23,14 +23,17 @@ type NoteSearch = {
 export function useNoteSearch(notes: readonly Note[]): NoteSearch {
   const courses = useStoreState((state) => state.courses);
   const [query, setQuery] = useState('');
-  const [requestedCourseId, selectCourse] = useState<string | null>(null);
+  const [selectedCourseId, selectCourse] = useState<string | null>(null);
   const deferredQuery = useDeferredValue(query);
 
   const filterCourses = useMemo(() => {
     const courseIds = new Set(notes.map((note) => note.courseId));
     return sortCourses(courses.filter((course) => courseIds.has(course.id)));
   }, [courses, notes]);
-  const selectedCourseId = findById(filterCourses, requestedCourseId)?.id ?? null;
+  // A course that loses its last note has no chip, so the filter is cleared.
+  if (selectedCourseId !== null && !findById(filterCourses, selectedCourseId)) {
+    selectCourse(null);
+  }
 
   const sortedNotes = useMemo(() => sortNotes(notes), [notes]);
   const terms = useMemo(() => parseSearchTerms(deferredQuery), [deferredQuery]);
