@@ -16,6 +16,7 @@ const BROWSER_SERVICES: Services = {
     document.documentElement.style.colorScheme =
       appearance === 'system' ? 'light dark' : appearance;
   },
+  getAccessibleTimeout: (timeoutMs) => Promise.resolve(timeoutMs),
   DateTimePicker: BrowserDateTimePicker,
 };
 

@@ -27,7 +27,7 @@ export type Services = {
   /** Themes the views that the system draws, such as the keyboard and Android's pickers. */
   setNativeAppearance: (appearance: AppearancePreference) => void;
   /** Lengthens `timeoutMs` as the accessibility settings require, on a device that has them. */
-  getAccessibleTimeout?: (timeoutMs: number) => Promise<number>;
+  getAccessibleTimeout: (timeoutMs: number) => Promise<number>;
   /** The picker is open for as long as this component is mounted. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
 };

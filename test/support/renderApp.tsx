@@ -33,6 +33,7 @@ export async function renderApp(options: RenderAppOptions = {}) {
     generateId: () => randomUUID(),
     playHapticFeedback: jest.fn(),
     setNativeAppearance: jest.fn(),
+    getAccessibleTimeout: (timeoutMs) => Promise.resolve(timeoutMs),
     DateTimePicker: TestDateTimePicker,
     ...options.services,
   };

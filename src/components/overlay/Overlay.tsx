@@ -1,11 +1,11 @@
 import { useEffect, type ReactNode } from 'react';
 import { Keyboard, Modal, Pressable, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useSafeBottomInset } from '@/components/layout/bottomInsets';
 import { KeyboardAvoider } from '@/components/layout/KeyboardAvoider';
 import { ViewportScrollView } from '@/components/layout/ViewportScrollView';
+import { FadeInView } from '@/components/overlay/FadeInView';
 import { ToastMessage } from '@/components/overlay/ToastMessage';
 import { useOverlayRegistration } from '@/components/overlay/ToastProvider';
 import { Text } from '@/components/ui/Text';
@@ -38,7 +38,6 @@ export function Overlay({
   children,
 }: OverlayProps): ReactNode {
   const styles = useStyles();
-  const isMotionReduced = useReducedMotion();
   const paddingTop = useSafeAreaInsets().top + SPACING.lg;
   const paddingBottom = useSafeBottomInset();
   useOverlayRegistration();
@@ -51,41 +50,47 @@ export function Overlay({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType={isMotionReduced ? 'none' : 'fade'}
+      // On iOS, an animated dismissal would overlap the navigation that a confirmation starts.
+      animationType="none"
       onRequestClose={onClose}
     >
-      {/* A collapsable view is not the native parent of its children, and gets no escape gesture. */}
-      <KeyboardAvoider collapsable={false} style={styles.scrim} onAccessibilityEscape={onClose}>
-        <View style={[styles.frame, { paddingTop, paddingBottom }]}>
-          {/* Without onAccessibilityTap, VoiceOver taps the center, which the panel covers. */}
-          <Pressable
-            role="button"
-            aria-label="Close"
-            onPress={onClose}
-            onAccessibilityTap={onClose}
-            style={styles.backdrop}
-          />
-          <View style={[styles.panel, styles[variant]]}>
-            <ViewportScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-              {illustration}
-              <View>
-                <Text role="heading" variant="heading" numberOfLines={3}>
-                  {title}
-                </Text>
-                {subtitle !== undefined && (
-                  <Text variant="small" color="muted">
-                    {subtitle}
+      <FadeInView>
+        {/* A collapsable view is not the native parent of its children, and gets no escape gesture. */}
+        <KeyboardAvoider collapsable={false} style={styles.scrim} onAccessibilityEscape={onClose}>
+          <View style={[styles.frame, { paddingTop, paddingBottom }]}>
+            {/* Without onAccessibilityTap, VoiceOver taps the center, which the panel covers. */}
+            <Pressable
+              role="button"
+              aria-label="Close"
+              onPress={onClose}
+              onAccessibilityTap={onClose}
+              style={styles.backdrop}
+            />
+            <View style={[styles.panel, styles[variant]]}>
+              <ViewportScrollView
+                alwaysBounceVertical={false}
+                contentContainerStyle={styles.content}
+              >
+                {illustration}
+                <View>
+                  <Text role="heading" variant="heading" numberOfLines={3}>
+                    {title}
                   </Text>
-                )}
-              </View>
-              {children}
-            </ViewportScrollView>
+                  {subtitle !== undefined && (
+                    <Text variant="small" color="muted">
+                      {subtitle}
+                    </Text>
+                  )}
+                </View>
+                {children}
+              </ViewportScrollView>
+            </View>
+            <View style={[styles.toast, { top: paddingTop }]}>
+              <ToastMessage />
+            </View>
           </View>
-          <View style={[styles.toast, { top: paddingTop }]}>
-            <ToastMessage />
-          </View>
-        </View>
-      </KeyboardAvoider>
+        </KeyboardAvoider>
+      </FadeInView>
     </Modal>
   );
 }

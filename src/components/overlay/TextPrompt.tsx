@@ -1,10 +1,17 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 
 import type { FieldHandle } from '@/components/form/fieldTypes';
 import { TextField, type TextFieldOptions } from '@/components/form/TextField';
 import { OverlayButtons } from '@/components/overlay/OverlayButtons';
+import { Text } from '@/components/ui/Text';
+
+export type TextPromptHandle = {
+  /** Calls `onCancel`, after an inline question if the text was edited. */
+  requestClose: () => void;
+};
 
 type TextPromptProps = TextFieldOptions & {
+  ref?: Ref<TextPromptHandle>;
   initialValue: string;
   confirmLabel: string;
   isDestructive?: boolean;
@@ -19,6 +26,7 @@ const FOCUS_DELAY_MS = 150;
 
 /** The content of an Overlay that asks for one line of text. */
 export function TextPrompt({
+  ref,
   initialValue,
   confirmLabel,
   isDestructive,
@@ -32,11 +40,21 @@ export function TextPrompt({
   const error = validateText(text);
   // An `initialValue` that needs correcting shows its error at once; other errors wait for a submit.
   const [isErrorVisible, setIsErrorVisible] = useState(initialValue !== '' && error !== undefined);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  useImperativeHandle(ref, () => ({
+    requestClose: text === initialValue ? onCancel : () => setIsConfirmingDiscard(true),
+  }));
 
   useEffect(() => {
     const timeoutId = setTimeout(() => fieldRef.current?.focus(), FOCUS_DELAY_MS);
     return () => clearTimeout(timeoutId);
   }, []);
+
+  function handleChange(nextText: string): void {
+    setText(nextText);
+    setIsConfirmingDiscard(false);
+  }
 
   function handleSubmit(): void {
     setIsErrorVisible(true);
@@ -53,15 +71,30 @@ export function TextPrompt({
         value={text}
         error={isErrorVisible ? error : undefined}
         returnKeyType="done"
-        onChange={setText}
+        onChange={handleChange}
         onSubmitEditing={handleSubmit}
       />
-      <OverlayButtons
-        confirmLabel={confirmLabel}
-        isDestructive={isDestructive}
-        onCancel={onCancel}
-        onConfirm={handleSubmit}
-      />
+      {isConfirmingDiscard ? (
+        <>
+          <Text role="alert" variant="bodyStrong">
+            Discard changes?
+          </Text>
+          <OverlayButtons
+            isDestructive
+            cancelLabel="Keep editing"
+            confirmLabel="Discard"
+            onCancel={() => setIsConfirmingDiscard(false)}
+            onConfirm={onCancel}
+          />
+        </>
+      ) : (
+        <OverlayButtons
+          confirmLabel={confirmLabel}
+          isDestructive={isDestructive}
+          onCancel={onCancel}
+          onConfirm={handleSubmit}
+        />
+      )}
     </>
   );
 }

@@ -19,7 +19,7 @@ export function useToastLifecycle(): void {
       AccessibilityInfo.announceForAccessibility(toast.message);
     }
     if (toast?.onUndo) {
-      void getAccessibleTimeout?.(UNDO_TOAST_DURATION_MS).then(setUndoDurationMs);
+      void getAccessibleTimeout(UNDO_TOAST_DURATION_MS).then(setUndoDurationMs);
     }
   }, [toast, getAccessibleTimeout]);
 

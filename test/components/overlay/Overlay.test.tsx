@@ -1,6 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { POPULATED_DATA } from '@test/fixtures/populatedData';
 import { pressButton } from '@test/support/interactions';
@@ -47,11 +46,7 @@ it('dismisses a keyboard that is already open', async () => {
   expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
 
-it.each([
-  ['none', true],
-  ['fade', false],
-])('uses the animation "%s" when Reduce Motion is %s', async (animation, isMotionReduced) => {
-  jest.mocked(useReducedMotion).mockReturnValue(isMotionReduced);
+it('has no native transition that could overlap a navigation', async () => {
   await openOverlay();
-  expect(listNativeViews('Modal')[0]).toHaveProp('animationType', animation);
+  expect(listNativeViews('Modal')[0]).toHaveProp('animationType', 'none');
 });

@@ -11,15 +11,13 @@ import { FieldError } from '@/components/form/FieldError';
 import { ScreenFooter } from '@/components/layout/ScreenFooter';
 import { StackHeader } from '@/components/navigation/StackHeader';
 import { Overlay } from '@/components/overlay/Overlay';
+import type { TextPromptHandle } from '@/components/overlay/TextPrompt';
 import { Button } from '@/components/ui/Button';
 import { normalizeLine } from '@/domain/validation';
 import { formatCount } from '@/lib/numberFormat';
 import { upsertRecord } from '@/lib/records';
 import { ReviewItemList } from '@/modules/courses/components/ReviewItemList';
-import {
-  TopicTitlePrompt,
-  type TopicTitlePromptHandle,
-} from '@/modules/courses/components/TopicTitlePrompt';
+import { TopicTitlePrompt } from '@/modules/courses/components/TopicTitlePrompt';
 import {
   getReviewItemError,
   isFoundTopic,
@@ -35,7 +33,7 @@ type SyllabusReviewStepProps = {
 export function SyllabusReviewStep({ items, setItems, onAdd }: SyllabusReviewStepProps): ReactNode {
   const [editedItem, setEditedItem] = useState<ReviewItem | null>(null);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const promptRef = useRef<TopicTitlePromptHandle>(null);
+  const promptRef = useRef<TextPromptHandle>(null);
   const selectedTitles = items.filter((item) => item.isSelected).map((item) => item.title);
 
   const handleItemChange = useCallback(

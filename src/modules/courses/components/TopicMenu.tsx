@@ -2,11 +2,9 @@ import { useRef, type ReactNode } from 'react';
 
 import { Overlay } from '@/components/overlay/Overlay';
 import { SheetRows } from '@/components/overlay/SheetRows';
+import type { TextPromptHandle } from '@/components/overlay/TextPrompt';
 import { PressableRow } from '@/components/ui/PressableRow';
-import {
-  TopicTitlePrompt,
-  type TopicTitlePromptHandle,
-} from '@/modules/courses/components/TopicTitlePrompt';
+import { TopicTitlePrompt } from '@/modules/courses/components/TopicTitlePrompt';
 import {
   useTopicCommands,
   type TopicMenuState,
@@ -30,7 +28,7 @@ export function TopicMenu({
   const { topic } = position;
   const { renameTopic } = useActions();
   const commands = useTopicCommands(position, onChange);
-  const promptRef = useRef<TopicTitlePromptHandle>(null);
+  const promptRef = useRef<TextPromptHandle>(null);
 
   function handleClose(): void {
     onChange(null);

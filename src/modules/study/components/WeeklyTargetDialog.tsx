@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 
 import { Overlay } from '@/components/overlay/Overlay';
-import { TextPrompt } from '@/components/overlay/TextPrompt';
+import { TextPrompt, type TextPromptHandle } from '@/components/overlay/TextPrompt';
 import { validateWeeklyTarget } from '@/domain/settings';
 import { toDecimalHours } from '@/lib/duration';
 import { parseHoursInput } from '@/modules/study/model/durationInput';
@@ -11,6 +11,7 @@ import { useActions } from '@/store/StoreContext';
 export function WeeklyTargetDialog({ onClose }: { onClose: () => void }): ReactNode {
   const targetMinutes = useWeeklyTargetMinutes();
   const { setWeeklyTarget } = useActions();
+  const promptRef = useRef<TextPromptHandle>(null);
 
   function handleConfirm(text: string): void {
     if (setWeeklyTarget(parseHoursInput(text)).status === 'saved') {
@@ -23,9 +24,10 @@ export function WeeklyTargetDialog({ onClose }: { onClose: () => void }): ReactN
       variant="dialog"
       title="Weekly target"
       subtitle="It applies to every week. Enter 0 to clear it."
-      onClose={onClose}
+      onClose={() => promptRef.current?.requestClose()}
     >
       <TextPrompt
+        ref={promptRef}
         label="Hours per week"
         placeholder="e.g. 10"
         keyboardType="decimal-pad"
