@@ -79,6 +79,16 @@ export const COURSE_SCENARIOS: Scenario[] = [
     steps: [openTopicMenu, failStorageWrites, createPressStep('Move up')],
   },
   { name: 'topic-rename', route: DETAIL, steps: [openTopicMenu, createPressStep('Rename')] },
+  {
+    name: 'topic-rename-discard',
+    route: DETAIL,
+    steps: [
+      openTopicMenu,
+      createPressStep('Rename'),
+      createFillStep('Topic title', 'CIDR'),
+      (page) => page.keyboard.press('Escape'),
+    ],
+  },
   { name: 'topic-undo', route: DETAIL, steps: [openTopicMenu, createPressStep('Delete')] },
   { name: 'syllabus-paste', route: SYLLABUS, steps: [pasteSyllabus] },
   { name: 'syllabus-no-topics', route: SYLLABUS, steps: [reviewTopics] },

@@ -24,5 +24,10 @@ export const NOTE_SCENARIOS: Scenario[] = [
   { name: 'note-view-longest', route: NOTE, data: LONGEST_TEXT },
   { name: 'note-form', route: `${NOTE}/edit` },
   { name: 'note-form-errors', route: '/note/new', steps: [createPressStep('Save')] },
+  {
+    name: 'note-form-draft-no-courses',
+    route: '/note/draft',
+    data: { ...EMPTY_DATA, noteDraft: UNSAVED_NOTE.noteDraft },
+  },
   { name: 'note-form-earlier-draft', route: '/note/new', data: UNSAVED_NOTE },
 ];

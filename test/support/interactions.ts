@@ -13,6 +13,15 @@ export async function pressButton(name: Name) {
   await pressControl('button', name);
 }
 
+/** Presses twice with no render in between, as a fast double tap does. */
+export async function pressButtonTwice(name: Name) {
+  const button = screen.getAllByRole('button', { name }).at(-1)!;
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+}
+
 export async function openTab(name: string) {
   await pressControl(Platform.OS === 'ios' ? 'button' : 'tab', name);
 }

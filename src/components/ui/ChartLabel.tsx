@@ -4,12 +4,16 @@ import { useWindowDimensions } from 'react-native';
 import { Text, type TextProps } from '@/components/ui/Text';
 import { MAX_FONT_SCALE, TEXT_VARIANTS } from '@/theme/typography';
 
+export function useChartFontScale(): number {
+  return Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE.fixed);
+}
+
 /**
  * Text in a box of fixed size. It applies the font scale itself, because on Android
  * `maxFontSizeMultiplier` limits the font size but not the line height.
  */
 export function ChartLabel({ variant = 'caption', style, ...textProps }: TextProps): ReactNode {
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE.fixed);
+  const fontScale = useChartFontScale();
   const { fontSize, lineHeight } = TEXT_VARIANTS[variant];
   return (
     <Text

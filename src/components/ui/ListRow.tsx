@@ -6,6 +6,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { useTextColumnStyle } from '@/components/ui/useTextColumnStyle';
 import type { Tone } from '@/theme/colors';
 import { SPACING } from '@/theme/tokens';
 
@@ -18,15 +19,18 @@ export type ListRowProps = {
   children?: ReactNode;
 };
 
+const TEXT_MIN_WIDTH = 88;
+
 export function getRowAccessibleName({ title, subtitle }: ListRowProps): string {
   return subtitle === undefined ? title : `${title}, ${subtitle}`;
 }
 
 export function ListRow({ icon, tone, title, subtitle, children }: ListRowProps): ReactNode {
+  const columnStyle = useTextColumnStyle(TEXT_MIN_WIDTH);
   return (
-    <Row gap="md" style={styles.row}>
+    <Row gap="md" canWrap rowGap="xs" style={styles.row}>
       <IconTile icon={icon} tone={tone} />
-      <Column isFlexible>
+      <Column style={columnStyle}>
         <Text variant="bodyStrong" color={tone === 'danger' ? 'danger' : 'text'}>
           {title}
         </Text>

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 
 import { POPULATED_DATA } from '@test/fixtures/populatedData';
-import { pressButton } from '@test/support/interactions';
+import { fillField, pressButton } from '@test/support/interactions';
 import {
   emitDeviceEvent,
   listNativeViews,
@@ -66,10 +66,17 @@ describe('safe areas', () => {
     },
   );
 
+  it('clears the home bar under a footer', async () => {
+    await renderWithInsets(`/course/${COURSE_ID}/syllabus`);
+    await fillField('Syllabus text', 'Firewalls');
+    await pressButton('Review topics');
+    const paddingBottom = sumAncestorPadding(screen.getByLabelText('Add 1 topic'), 'paddingBottom');
+    expect(paddingBottom).toBeGreaterThan(HOME_BAR_HEIGHT);
+  });
+
   it.each([
     ['/', 'Study'],
     ['/settings', 'Delete all data'],
-    [`/course/${COURSE_ID}/syllabus`, 'Review topics'],
   ])('clears the home bar on %s under %s', async (route, label) => {
     await renderWithInsets(route);
     expect(sumAncestorPadding(screen.getByLabelText(label), 'paddingBottom')).toBeGreaterThan(

@@ -1,8 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { POPULATED_DATA } from '@test/fixtures/populatedData';
-import { fillField, pressButton } from '@test/support/interactions';
+import { fillField, pressButton, pressButtonTwice } from '@test/support/interactions';
 import { listNativeViews, performSystemBack } from '@test/support/nativeEvents';
 import { COURSE_ID } from '@test/support/recordBuilders';
 import { renderApp } from '@test/support/renderApp';
@@ -14,14 +14,6 @@ function renderRoute(route: string) {
 }
 
 /** The second tap reaches the same control, as it does before the transition starts. */
-async function doubleTapButton(name: string | RegExp) {
-  const button = screen.getAllByRole('button', { name }).at(-1)!;
-  await act(async () => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
-}
-
 describe('a double tap', () => {
   it.each([
     ['/', 'Settings', '/settings'],
@@ -30,7 +22,7 @@ describe('a double tap', () => {
     [COURSE_ROUTE, 'Add class', '/slot/new'],
   ])('on %s opens %s once', async (route, buttonName, expectedPathname) => {
     const { getPathname } = await renderRoute(route);
-    await doubleTapButton(buttonName);
+    await pressButtonTwice(buttonName);
     expect(getPathname()).toBe(expectedPathname);
     await performSystemBack();
     expect(getPathname()).toBe(route);
@@ -42,7 +34,7 @@ describe('a double tap', () => {
   ])('on %s pops one screen', async (closeButtonName, openButtonName) => {
     const { getPathname } = await renderRoute(COURSE_ROUTE);
     await pressButton(openButtonName);
-    await doubleTapButton(closeButtonName);
+    await pressButtonTwice(closeButtonName);
     expect(getPathname()).toBe(COURSE_ROUTE);
   });
 });

@@ -1,7 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
-
 import type { StoredData } from '@/storage/storedData';
+import { listControlNames } from '@test/support/queries';
 import { buildCourse, buildTopic, COURSE_ID } from '@test/support/recordBuilders';
 import { renderApp } from '@test/support/renderApp';
 
@@ -18,18 +16,8 @@ export function renderCourseDetail(data: Partial<StoredData> = {}) {
 
 const STATUS_SUFFIX = /, (Not Started|In Progress|Completed)$/;
 
-type TestElement = ReturnType<typeof screen.getByRole>;
-
-function getCellOffset(element: TestElement): number {
-  return StyleSheet.flatten(element.props.style)?.top ?? getCellOffset(element.parent!);
-}
-
-/** Orders by position on screen, which differs from tree order once FlashList reuses a cell. */
-export function listStatusChipNames(): string[] {
-  return screen
-    .queryAllByRole('button', { name: STATUS_SUFFIX })
-    .sort((first, second) => getCellOffset(first) - getCellOffset(second))
-    .map((chip) => chip.props.accessibilityLabel);
+export function listStatusChipNames() {
+  return listControlNames('button', STATUS_SUFFIX);
 }
 
 export function listTopicTitles() {

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import type { FieldBinding } from '@/components/form/fieldTypes';
 import { TextField } from '@/components/form/TextField';
-import { ScreenFooter } from '@/components/layout/ScreenFooter';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { StackHeader } from '@/components/navigation/StackHeader';
 import { Button } from '@/components/ui/Button';
@@ -18,7 +17,10 @@ export function SyllabusPasteStep({
 }: SyllabusPasteStepProps): ReactNode {
   return (
     <>
-      <StackHeader title="Paste syllabus" />
+      {/* In a footer, a double tap would also hit the next step's Add button. */}
+      <StackHeader title="Paste syllabus">
+        <Button label="Review" accessibleName="Review topics" isCompact onPress={onReview} />
+      </StackHeader>
       <ScreenScrollView>
         <Card gap="lg">
           <Text variant="small" color="muted">
@@ -34,9 +36,6 @@ export function SyllabusPasteStep({
           />
         </Card>
       </ScreenScrollView>
-      <ScreenFooter>
-        <Button label="Review topics" onPress={onReview} />
-      </ScreenFooter>
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, type AccessibilityActionEvent } from 'react-native';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { CardRow } from '@/components/ui/CardRow';
@@ -44,22 +44,24 @@ export const TopicRow = memo(function TopicRow({
 
   return (
     <CardRow isFirst={previousTopicId === undefined} isLast={nextTopicId === undefined}>
-      <GestureDetector gesture={longPress} touchAction="pan-y">
-        <Row collapsable={false} canWrap>
-          <Touchable
-            aria-label={topic.title}
-            accessibilityHint="Opens rename, move and delete"
-            accessibilityActions={accessibilityActions}
-            onAccessibilityAction={handleAccessibilityAction}
-            onPress={handleOpenMenu}
-            style={[columnStyle, styles.title]}
-          >
-            <Text>{topic.title}</Text>
-          </Touchable>
-          {/* The key stops a recycled row from animating from another topic's color. */}
-          <TopicStatusChip key={topic.id} topic={topic} onStatusChange={onStatusChange} />
-        </Row>
-      </GestureDetector>
+      <Row canWrap>
+        <GestureDetector gesture={longPress} touchAction="pan-y">
+          <View collapsable={false} style={columnStyle}>
+            <Touchable
+              aria-label={topic.title}
+              accessibilityHint="Opens rename, move and delete"
+              accessibilityActions={accessibilityActions}
+              onAccessibilityAction={handleAccessibilityAction}
+              onPress={handleOpenMenu}
+              style={styles.title}
+            >
+              <Text>{topic.title}</Text>
+            </Touchable>
+          </View>
+        </GestureDetector>
+        {/* The key stops a recycled row from animating from another topic's color. */}
+        <TopicStatusChip key={topic.id} topic={topic} onStatusChange={onStatusChange} />
+      </Row>
     </CardRow>
   );
 });

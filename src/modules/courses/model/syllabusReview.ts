@@ -47,11 +47,8 @@ export function createSyllabusReview(text: string, courseTopics: readonly Topic[
     };
   }
   if (result.status === 'too_many_topics') {
-    const count = formatInteger(result.topicCount);
-    return {
-      status: 'rejected',
-      message: `This has ${count} topics. Paste up to ${SYLLABUS_MAX_TOPIC_COUNT} at a time.`,
-    };
+    const message = `This is too long. Paste up to ${SYLLABUS_MAX_TOPIC_COUNT} topics at a time.`;
+    return { status: 'rejected', message };
   }
   if (result.entries.every((entry) => entry.skipReason !== null)) {
     return { status: 'rejected', message: 'No topics found. Try one topic on each line.' };

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Column } from '@/components/ui/Column';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -44,7 +45,7 @@ export function ProgressTile({
         </Text>
       </Row>
       <Text variant="heading">{valueText}</Text>
-      <Column gap="sm">
+      <Column gap="sm" style={styles.progress}>
         <ProgressBar accessibleName={title} percent={percent ?? 0} />
         <Text variant="caption" color="muted">
           {caption}
@@ -53,3 +54,7 @@ export function ProgressTile({
     </PressableCard>
   );
 }
+
+const styles = StyleSheet.create({
+  progress: { marginTop: 'auto' },
+});

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { ROUTES } from '@/components/navigation/routes';
-import { ChartLabel } from '@/components/ui/ChartLabel';
+import { ChartLabel, useChartFontScale } from '@/components/ui/ChartLabel';
 import { Touchable } from '@/components/ui/Touchable';
 import type { TimeFormat } from '@/lib/clockTime';
 import { getMinuteOffset } from '@/modules/timetable/components/gridMetrics';
@@ -35,10 +35,8 @@ export function GridClassBlock({ block, hourRange, timeFormat }: GridClassBlockP
     width: `${100 / columnCount}%`,
   };
 
-  const lineCount = Math.max(
-    1,
-    Math.floor((height - SPACING.sm) / TEXT_VARIANTS.caption.lineHeight),
-  );
+  const lineHeight = TEXT_VARIANTS.caption.lineHeight * useChartFontScale();
+  const lineCount = Math.max(1, Math.floor((height - SPACING.sm) / lineHeight));
   const hasRoomLine = slot.room !== '' && lineCount > 2 && columnCount === 1;
   const codeLineCount = Math.min(MAX_CODE_LINE_COUNT, hasRoomLine ? lineCount - 1 : lineCount);
 

@@ -39,7 +39,7 @@ describe('createSyllabusReview', () => {
     [
       '501 topics',
       Array.from({ length: 501 }, (_, index) => `- Protocol P${index}`).join('\n'),
-      'This has 501 topics. Paste up to 500 at a time.',
+      'This is too long. Paste up to 500 topics at a time.',
     ],
   ])('rejects %s', (_description, text, message) => {
     expect(createSyllabusReview(text, [])).toEqual({ status: 'rejected', message });

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButtonTwice } from '@test/modules/pressButtonTwice';
-import { fillField, pickValue, pressButton } from '@test/support/interactions';
+import { fillField, pickValue, pressButton, pressButtonTwice } from '@test/support/interactions';
 import { buildArchivedCourse, buildCourse } from '@test/support/recordBuilders';
 import { renderApp } from '@test/support/renderApp';
 import { setTimeZone } from '@test/support/timeZone';

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButtonTwice } from '@test/modules/pressButtonTwice';
-import { fillField, pressButton } from '@test/support/interactions';
+import { fillField, pressButton, pressButtonTwice } from '@test/support/interactions';
 import { buildCourse, buildNote, buildNoteDraft } from '@test/support/recordBuilders';
 import { relaunchApp, renderApp } from '@test/support/renderApp';
 

@@ -1,8 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { pressButtonTwice } from '@test/modules/pressButtonTwice';
-import { fillField, pickValue, pressButton, pressControl } from '@test/support/interactions';
+import {
+  fillField,
+  pickValue,
+  pressButton,
+  pressButtonTwice,
+  pressControl,
+} from '@test/support/interactions';
 import { listControlNames } from '@test/support/queries';
 import { buildArchivedCourse, buildCourse, buildSession } from '@test/support/recordBuilders';
 import { renderApp } from '@test/support/renderApp';

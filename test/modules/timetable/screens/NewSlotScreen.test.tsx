@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import type { StoredData } from '@/storage/storedData';
-import { pressButtonTwice } from '@test/modules/pressButtonTwice';
 import {
   fillField,
   pickValue,
   pressButton,
+  pressButtonTwice,
   pressControl,
   selectCourse,
 } from '@test/support/interactions';

@@ -17,7 +17,7 @@ import type { SyllabusParseResult } from '@/modules/courses/model/syllabus/types
 
 export const SYLLABUS_MAX_LENGTH = 50_000;
 export const SYLLABUS_MAX_TOPIC_COUNT = 500;
-/** Text with more lines than this is rejected unparsed, with each line counted as a topic. */
+/** Text with more lines than this is rejected without parsing. */
 const MAX_LINE_COUNT = 5 * SYLLABUS_MAX_TOPIC_COUNT;
 const LINE_WITH_LETTER = /\p{L}.*/gu;
 
@@ -47,13 +47,13 @@ export function parseSyllabus(text: string): SyllabusParseResult {
   }
   const lineCount = text.match(LINE_WITH_LETTER)?.length ?? 0;
   if (lineCount > MAX_LINE_COUNT) {
-    return { status: 'too_many_topics', topicCount: lineCount };
+    return { status: 'too_many_topics' };
   }
   const outline = parseOutline(flattenTables(normalizeLines(text)));
   const lines = OUTLINE_STEPS.reduce((current, applyStep) => applyStep(current), outline);
   const entries = lines.map((line) => ({ title: line.text, skipReason: line.skipReason }));
   const topicCount = entries.filter((entry) => entry.skipReason === null).length;
   return topicCount > SYLLABUS_MAX_TOPIC_COUNT
-    ? { status: 'too_many_topics', topicCount }
+    ? { status: 'too_many_topics' }
     : { status: 'parsed', entries };
 }

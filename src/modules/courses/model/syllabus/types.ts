@@ -18,7 +18,7 @@ export type SyllabusEntry = { title: string; skipReason: SkipReason | null };
 export type SyllabusParseResult =
   | { status: 'parsed'; entries: SyllabusEntry[] }
   | { status: 'text_too_long' }
-  | { status: 'too_many_topics'; topicCount: number };
+  | { status: 'too_many_topics' };
 
 /** A line whose text still includes its indentation and markers. */
 export type SourceLine = { text: string; skipReason: SkipReason | null };

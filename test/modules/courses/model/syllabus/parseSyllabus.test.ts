@@ -146,19 +146,17 @@ describe('limits', () => {
     );
   });
 
-  test('reports the line count as topicCount for thousands of lines', () => {
+  test('rejects thousands of lines', () => {
     expect(parseSyllabus('a\n\n'.repeat(3000))).toEqual({
       status: 'too_many_topics',
-      topicCount: 3000,
     });
   });
 
-  test('reports topicCount above SYLLABUS_MAX_TOPIC_COUNT', () => {
+  test('rejects more topics than SYLLABUS_MAX_TOPIC_COUNT', () => {
     const topicCount = SYLLABUS_MAX_TOPIC_COUNT + 1;
 
     expect(parseSyllabus(createTopicList(topicCount))).toEqual({
       status: 'too_many_topics',
-      topicCount,
     });
   });
 });
