@@ -36,12 +36,12 @@ async function launchApp() {
   await act(() => jest.runOnlyPendingTimersAsync());
 }
 
-it('launches to the empty Dashboard', async () => {
+test('launches to the empty Dashboard', async () => {
   await launchApp();
   expect(screen.getByRole('button', { name: 'Add your first course' })).toBeOnTheScreen();
 });
 
-it('saves a course through the device services', async () => {
+test('saves a course through the device services', async () => {
   await launchApp();
   await pressButton('Add your first course');
   await fillField('Course code', 'NET101');
@@ -50,7 +50,7 @@ it('saves a course through the device services', async () => {
   expect(screen.getByRole('heading', { name: 'Networking' })).toBeOnTheScreen();
 });
 
-it('opens the date picker of the platform', async () => {
+test('opens the date picker of the platform', async () => {
   await launchApp();
   await pressButton('Add your first course');
   await pressButton('Exam date');

@@ -30,20 +30,20 @@ async function returnToDashboard() {
 }
 
 describe('countdown and sort order', () => {
-  it('stores the code in upper case', async () => {
+  test('stores the code in upper case', async () => {
     const { storage } = await renderApp();
     await submitCourse('net101', 'Networking', '2026-03-20');
     expect(storage.readValue('courses')).toMatchObject([{ code: 'NET101' }]);
   });
 
-  it('shows the days left on the Dashboard', async () => {
+  test('shows the days left on the Dashboard', async () => {
     await renderApp();
     await submitCourse('net101', 'Networking', '2026-03-20');
     await returnToDashboard();
     expect(screen.getByText('10 days left')).toBeOnTheScreen();
   });
 
-  it('sorts a passed exam below an upcoming one', async () => {
+  test('sorts a passed exam below an upcoming one', async () => {
     await renderApp({ data: { courses: [buildCourse({ examDate: '2026-03-20' })] } });
     await submitCourse('ana140', 'Web Analytics', '2026-03-01');
     await returnToDashboard();
@@ -55,7 +55,7 @@ describe('countdown and sort order', () => {
 });
 
 describe('duplicate course code', () => {
-  it('blocks the save and shows the message', async () => {
+  test('blocks the save and shows the message', async () => {
     const { storage } = await renderApp({ data: { courses: [buildCourse()] } });
     await submitCourse('Net101', 'Networks', '2026-03-20');
     expect(screen.getByText('A course with this code already exists')).toBeOnTheScreen();
@@ -75,13 +75,13 @@ describe('topic status cycle', () => {
     return app;
   }
 
-  it('completes a topic after two taps', async () => {
+  test('completes a topic after two taps', async () => {
     await completeFirstTopic();
     expect(screen.getByRole('button', { name: 'Subnetting, Completed' })).toBeOnTheScreen();
     expect(screen.getByText('1/4 completed')).toBeOnTheScreen();
   });
 
-  it('resets the topic after a third tap', async () => {
+  test('resets the topic after a third tap', async () => {
     const { storage } = await completeFirstTopic();
     await pressButton('Subnetting, Completed');
     expect(screen.getByText('0/4 completed')).toBeOnTheScreen();
@@ -108,7 +108,7 @@ describe('cascade delete', () => {
     return app;
   }
 
-  it('removes the topics, the slot and the note', async () => {
+  test('removes the topics, the slot and the note', async () => {
     const { storage } = await deleteCourseWithRecords();
     expect(Object.fromEntries(storage.entries)).toMatchObject({
       courses: '[]',
@@ -118,7 +118,7 @@ describe('cascade delete', () => {
     });
   });
 
-  it('keeps the session as General in the weekly total', async () => {
+  test('keeps the session as General in the weekly total', async () => {
     await deleteCourseWithRecords();
     await openTab('Study');
     expect(screen.getByText('General')).toBeOnTheScreen();

@@ -46,14 +46,14 @@ async function enterOneOfEachRecord() {
 }
 
 describe('launch on fresh install', () => {
-  it('shows every tab empty', async () => {
+  test('shows every tab empty', async () => {
     await renderApp();
     await expectTabTexts(EMPTY_TAB_TEXTS);
   });
 });
 
 describe('data persists offline', () => {
-  it('shows every record after a relaunch', async () => {
+  test('shows every record after a relaunch', async () => {
     const { storage } = await renderApp();
     await enterOneOfEachRecord();
     await relaunchApp(storage);
@@ -76,12 +76,12 @@ describe('delete all data', () => {
     return app;
   }
 
-  it('returns every tab to its empty state', async () => {
+  test('returns every tab to its empty state', async () => {
     await deleteAllData();
     await expectTabTexts(EMPTY_TAB_TEXTS);
   });
 
-  it('clears every key', async () => {
+  test('clears every key', async () => {
     const { storage } = await deleteAllData();
     expect(storage.entries.size).toBe(0);
   });

@@ -5,7 +5,7 @@ import { buildCourse, buildNote } from '@test/support/recordBuilders';
 import { renderApp } from '@test/support/renderApp';
 
 describe('note search', () => {
-  it('lists only the matching note', async () => {
+  test('lists only the matching note', async () => {
     const notes = [
       buildNote({ title: 'Subnetting basics' }),
       buildNote({ title: 'Keyword research' }),

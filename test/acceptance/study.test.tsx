@@ -13,7 +13,7 @@ async function submitSession(date: string, hours: string, minutes: string) {
 }
 
 describe('weekly study progress', () => {
-  it.each(['Study', 'Dashboard'])('shows 4 h / 10 h and 40% on %s', async (tabName) => {
+  test.each(['Study', 'Dashboard'])('shows 4 h / 10 h and 40% on %s', async (tabName) => {
     await renderApp({ route: '/study', now: '2026-03-12T18:00' });
     await pressButton('Set target');
     await fillField('Hours per week', '10');
@@ -27,7 +27,7 @@ describe('weekly study progress', () => {
 });
 
 describe('daily session limit', () => {
-  it('rejects a session that takes the day past 24 h', async () => {
+  test('rejects a session that takes the day past 24 h', async () => {
     const sessions = [buildSession({ date: '2026-03-10', minutes: 23 * 60 })];
     const { storage } = await renderApp({ route: '/study', data: { sessions } });
     await submitSession('2026-03-10', '2', '');

@@ -18,7 +18,7 @@ async function pickTimeRange(startTime: string, endTime: string) {
 }
 
 describe('slot time validation', () => {
-  it('rejects an end time before the start time', async () => {
+  test('rejects an end time before the start time', async () => {
     const { storage } = await openTuesdaySlotForm();
     await pickTimeRange('10:00', '09:00');
     await pressButton('Save');
@@ -26,7 +26,7 @@ describe('slot time validation', () => {
     expect(storage.writtenKeys).toEqual([]);
   });
 
-  it('lists the corrected slot on Tuesday', async () => {
+  test('lists the corrected slot on Tuesday', async () => {
     await openTuesdaySlotForm();
     await pickTimeRange('10:00', '09:00');
     await pressButton('Save');
@@ -40,13 +40,13 @@ describe('slot time validation', () => {
 describe('overlap warning', () => {
   const existingSlot = buildSlot({ day: 2, startTime: '09:00', endTime: '10:30' });
 
-  it('warns before saving', async () => {
+  test('warns before saving', async () => {
     await openTuesdaySlotForm([existingSlot]);
     await pickTimeRange('10:00', '11:00');
     expect(screen.getByText('Overlaps with NET101')).toBeOnTheScreen();
   });
 
-  it('still saves the slot', async () => {
+  test('still saves the slot', async () => {
     const { storage } = await openTuesdaySlotForm([existingSlot]);
     await pickTimeRange('10:00', '11:00');
     await pressButton('Save');

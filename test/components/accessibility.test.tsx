@@ -51,17 +51,17 @@ function expectAccessibleControls() {
 }
 
 describe('every control has a role, a name and a 44-point target', () => {
-  it.each(ROUTES)('on %s with data', async (route) => {
+  test.each(ROUTES)('on %s with data', async (route) => {
     await renderApp({ route, data: POPULATED_DATA });
     expectAccessibleControls();
   });
 
-  it.each(ROUTES)('on %s without data', async (route) => {
+  test.each(ROUTES)('on %s without data', async (route) => {
     await renderApp({ route });
     expectAccessibleControls();
   });
 
-  it.each([
+  test.each([
     [`/course/${COURSE_ID}`, 'Subnetting'],
     [`/course/${COURSE_ID}`, 'Add topic'],
     [`/course/${COURSE_ID}`, 'Delete'],
@@ -77,7 +77,7 @@ describe('every control has a role, a name and a 44-point target', () => {
 });
 
 describe('every screen has a heading', () => {
-  it.each(ROUTES)('on %s', async (route) => {
+  test.each(ROUTES)('on %s', async (route) => {
     await renderApp({ route, data: POPULATED_DATA });
     expect(screen.queryAllByRole('heading').length).toBeGreaterThan(0);
   });

@@ -31,44 +31,44 @@ function renderPicker(overrides: Partial<DateTimePickerProps> = {}) {
   return { props, dialog: openDialog.mock.lastCall![0] };
 }
 
-it('opens on the given date', () => {
+test('opens on the given date', () => {
   setTimeZone('America/Los_Angeles');
   const { dialog } = renderPicker();
   expect(dialog.value.toDateString()).toBe('Tue Mar 10 2026');
 });
 
-it('confirms the local date at 00:30 in Asia/Dhaka', () => {
+test('confirms the local date at 00:30 in Asia/Dhaka', () => {
   setTimeZone('Asia/Dhaka');
   const { props, dialog } = renderPicker();
   dialog.onValueChange!(CHANGE_EVENT, new Date('2026-03-20T00:30+06:00'));
   expect(props.onConfirm).toHaveBeenCalledWith('2026-03-20');
 });
 
-it('confirms a time to the minute', () => {
+test('confirms a time to the minute', () => {
   const { props, dialog } = renderPicker({ mode: 'time', value: '09:00' });
   dialog.onValueChange!(CHANGE_EVENT, new Date('2026-01-15T08:07'));
   expect(props.onConfirm).toHaveBeenCalledWith('08:07');
 });
 
-it('confirms nothing when the dialog is dismissed', () => {
+test('confirms nothing when the dialog is dismissed', () => {
   const { props, dialog } = renderPicker();
   dialog.onDismiss!();
   expect(props.onDismiss).toHaveBeenCalledTimes(1);
   expect(props.onConfirm).not.toHaveBeenCalled();
 });
 
-it('reports a dialog that fails to open as dismissed', () => {
+test('reports a dialog that fails to open as dismissed', () => {
   const { props, dialog } = renderPicker();
   dialog.onError!(new Error('No activity'));
   expect(props.onDismiss).toHaveBeenCalledTimes(1);
 });
 
-it('stops at the end of maximumDate', () => {
+test('stops at the end of maximumDate', () => {
   const { dialog } = renderPicker({ maximumDate: '2026-03-10' });
   expect(dialog.maximumDate).toEqual(new Date('2026-03-10T23:59:59.999'));
 });
 
-it.each([
+test.each([
   ['24h', true],
   ['12h', false],
 ] as const)('follows timeFormat %s', (timeFormat, is24Hour) => {
@@ -76,7 +76,7 @@ it.each([
   expect(dialog).toMatchObject({ mode: 'time', is24Hour });
 });
 
-it('does not reopen the dialog on a re-render', () => {
+test('does not reopen the dialog on a re-render', () => {
   const { props } = renderPicker();
   screen.rerender(<AndroidDateTimePicker {...props} onConfirm={jest.fn()} />);
   expect(openDialog).toHaveBeenCalledTimes(1);

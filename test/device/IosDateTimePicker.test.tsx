@@ -32,7 +32,7 @@ function expectFieldValue(label: string, text: string) {
   expect(screen.getByRole('button', { name: label })).toHaveAccessibilityValue({ text });
 }
 
-it('confirms the local date at 00:30 in Asia/Dhaka', async () => {
+test('confirms the local date at 00:30 in Asia/Dhaka', async () => {
   setTimeZone('Asia/Dhaka');
   await openPicker('/course/new', 'Exam date');
   await selectInstant('2026-03-20T00:30+06:00');
@@ -40,20 +40,20 @@ it('confirms the local date at 00:30 in Asia/Dhaka', async () => {
   expectFieldValue('Exam date', 'Fri, 20 Mar');
 });
 
-it('confirms the initial date when nothing is selected', async () => {
+test('confirms the initial date when nothing is selected', async () => {
   await openPicker('/course/new', 'Exam date');
   await pressButton('Done');
   expectFieldValue('Exam date', 'Tue, 10 Mar');
 });
 
-it('confirms a time to the minute', async () => {
+test('confirms a time to the minute', async () => {
   await openPicker('/slot/new', 'Start time');
   await selectInstant('2026-01-15T08:07');
   await pressButton('Done');
   expectFieldValue('Start time', '08:07');
 });
 
-it.each(['Cancel', 'Close'])('discards the selection on %s', async (buttonName) => {
+test.each(['Cancel', 'Close'])('discards the selection on %s', async (buttonName) => {
   await openPicker('/course/new', 'Exam date');
   await selectInstant('2026-03-20T12:00');
   await pressButton(buttonName);
@@ -61,17 +61,17 @@ it.each(['Cancel', 'Close'])('discards the selection on %s', async (buttonName) 
   expectFieldValue('Exam date', 'Not set');
 });
 
-it('stops the session date at the end of today', async () => {
+test('stops the session date at the end of today', async () => {
   await openPicker('/session/new', 'Date');
   expect(getPicker()).toHaveProp('maximumDate', new Date('2026-03-10T23:59:59.999'));
 });
 
-it.each(['light', 'dark'] as const)('follows the %s appearance', async (appearance) => {
+test.each(['light', 'dark'] as const)('follows the %s appearance', async (appearance) => {
   await openPicker('/course/new', 'Exam date', { appearance });
   expect(getPicker()).toHaveProp('themeVariant', appearance);
 });
 
-it.each([
+test.each([
   ['24h', 'en-GB'],
   ['12h', 'en-US'],
 ] as const)('shows timeFormat %s through the locale %s', async (timeFormat, locale) => {

@@ -2,6 +2,6 @@ import { generateId } from '@/device/generateId';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'native-uuid' }));
 
-it('takes the ID from expo-crypto, since Hermes has no crypto global', () => {
+test('takes the ID from expo-crypto, since Hermes has no crypto global', () => {
   expect(generateId()).toBe('native-uuid');
 });

@@ -2,7 +2,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { getAccessibleTimeout } from '@/device/getAccessibleTimeout';
 
-it.each([
+test.each([
   { hasScreenReader: false, recommendedMs: 8000, expectedMs: 8000 },
   { hasScreenReader: false, recommendedMs: 10_000, expectedMs: 10_000 },
   { hasScreenReader: true, recommendedMs: 8000, expectedMs: 30_000 },

@@ -16,7 +16,7 @@ function openPopulatedStorage() {
   return { storage, mmkv };
 }
 
-it('asks MMKV to recover a damaged file', () => {
+test('asks MMKV to recover a damaged file', () => {
   openMmkvStorage();
   expect(createMMKV).toHaveBeenLastCalledWith({
     id: 'syllamint',
@@ -24,27 +24,27 @@ it('asks MMKV to recover a damaged file', () => {
   });
 });
 
-it('returns the text that was set', () => {
+test('returns the text that was set', () => {
   expect(openPopulatedStorage().storage.get('courses')).toBe('[1]');
 });
 
-it('deletes only the given key', () => {
+test('deletes only the given key', () => {
   const { storage, mmkv } = openPopulatedStorage();
   storage.delete('courses');
   expect(mmkv.getAllKeys()).toEqual(['notes']);
 });
 
-it('accepts deleting an absent key', () => {
+test('accepts deleting an absent key', () => {
   expect(() => openMmkvStorage().delete('timer')).not.toThrow();
 });
 
-it('throws when a key remains after its deletion', () => {
+test('throws when a key remains after its deletion', () => {
   const { storage, mmkv } = openPopulatedStorage();
   jest.spyOn(mmkv, 'remove').mockReturnValue(false);
   expect(() => storage.delete('courses')).toThrow('MMKV failed to remove key: courses');
 });
 
-it('clears every key', () => {
+test('clears every key', () => {
   const { storage, mmkv } = openPopulatedStorage();
   storage.clearAll();
   expect(mmkv.getAllKeys()).toEqual([]);

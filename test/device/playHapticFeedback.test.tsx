@@ -9,7 +9,7 @@ jest.mock('expo-haptics', () => ({
   performAndroidHapticsAsync: jest.fn(),
 }));
 
-it('calls only the API that needs no permission on the platform', () => {
+test('calls only the API that needs no permission on the platform', () => {
   playHapticFeedback();
   expect({
     impactCalls: jest.mocked(impactAsync).mock.calls,

@@ -2,7 +2,7 @@ import { Appearance } from 'react-native';
 
 import { setNativeAppearance } from '@/device/setNativeAppearance';
 
-it.each([
+test.each([
   ['system', 'unspecified'],
   ['light', 'light'],
   ['dark', 'dark'],

@@ -9,12 +9,12 @@ async function renderError() {
   await act(async () => {});
 }
 
-it('announces the message', async () => {
+test('announces the message', async () => {
   await renderError();
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter a title');
 });
 
-it('renders no string outside a Text, which the native renderer rejects', async () => {
+test('renders no string outside a Text, which the native renderer rejects', async () => {
   await renderError();
   expect(screen.root.children.filter((child) => typeof child === 'string')).toEqual([]);
 });

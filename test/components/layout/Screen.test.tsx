@@ -57,7 +57,7 @@ describe('safe areas', () => {
     await setSafeAreaInsets(STATUS_BAR_HEIGHT, HOME_BAR_HEIGHT);
   }
 
-  it.each(['/', '/settings', '/course/new', '/unknown'])(
+  test.each(['/', '/settings', '/course/new', '/unknown'])(
     'clears the status bar on %s',
     async (route) => {
       await renderWithInsets(route);
@@ -66,7 +66,7 @@ describe('safe areas', () => {
     },
   );
 
-  it('clears the home bar under a footer', async () => {
+  test('clears the home bar under a footer', async () => {
     await renderWithInsets(`/course/${COURSE_ID}/syllabus`);
     await fillField('Syllabus text', 'Firewalls');
     await pressButton('Review topics');
@@ -74,7 +74,7 @@ describe('safe areas', () => {
     expect(paddingBottom).toBeGreaterThan(HOME_BAR_HEIGHT);
   });
 
-  it.each([
+  test.each([
     ['/', 'Study'],
     ['/settings', 'Delete all data'],
   ])('clears the home bar on %s under %s', async (route, label) => {
@@ -84,7 +84,7 @@ describe('safe areas', () => {
     );
   });
 
-  it.each(['/', '/courses', '/timetable', '/notes', '/study'])(
+  test.each(['/', '/courses', '/timetable', '/notes', '/study'])(
     'clears the tab bar on %s',
     async (route) => {
       await renderWithInsets(route);
@@ -97,7 +97,7 @@ describe('safe areas', () => {
 });
 
 describe('keyboard', () => {
-  it.each([
+  test.each([
     ['/courses', 'Add course', 'Description'],
     [`/course/${COURSE_ID}`, 'Add topic', 'Topic title'],
   ])('is avoided once on %s after %s', async (route, buttonName, label) => {
@@ -109,7 +109,7 @@ describe('keyboard', () => {
     expect(sumAncestorPadding(input, 'paddingBottom')).toBe(initialPadding + KEYBOARD_HEIGHT);
   });
 
-  it('is avoided inside a dialog', async () => {
+  test('is avoided inside a dialog', async () => {
     await renderApp({ route: '/settings' });
     await pressButton('Delete all data');
     await showKeyboard();
@@ -117,14 +117,14 @@ describe('keyboard', () => {
     expect(scrim).toHaveStyle({ paddingBottom: KEYBOARD_HEIGHT });
   });
 
-  it('limits a multiline input to the viewport', async () => {
+  test('limits a multiline input to the viewport', async () => {
     await renderApp({ route: '/note/new', data: { courses: [buildCourse()] } });
     await showKeyboard();
     const { maxHeight } = StyleSheet.flatten(screen.getByLabelText('Summary').props.style);
     expect(maxHeight).toBeLessThan(VIEWPORT_HEIGHT);
   });
 
-  it('does not consume the first tap on a control', async () => {
+  test('does not consume the first tap on a control', async () => {
     await renderApp({ route: '/course/new' });
     expect(listNativeViews('RCTScrollView').at(-1)).toHaveProp(
       'keyboardShouldPersistTaps',
@@ -147,19 +147,19 @@ describe('focused field', () => {
     await showKeyboard();
   }
 
-  it('scrolls into view when the viewport shrinks', async () => {
+  test('scrolls into view when the viewport shrinks', async () => {
     await focusCoveredField();
     expect(scrollTo).toHaveBeenLastCalledWith(EXPECTED_SCROLL);
   });
 
-  it('scrolls again after the keyboard animation', async () => {
+  test('scrolls again after the keyboard animation', async () => {
     await focusCoveredField();
     scrollTo.mockClear();
     await emitDeviceEvent('keyboardDidShow', KEYBOARD_EVENT);
     expect(scrollTo).toHaveBeenCalledWith(EXPECTED_SCROLL);
   });
 
-  it('does not scroll after it loses focus', async () => {
+  test('does not scroll after it loses focus', async () => {
     await focusCoveredField();
     await act(async () => fireEvent(screen.getByLabelText('Description'), 'blur'));
     scrollTo.mockClear();

@@ -15,7 +15,7 @@ function renderRoute(route: string) {
 
 /** The second tap reaches the same control, as it does before the transition starts. */
 describe('a double tap', () => {
-  it.each([
+  test.each([
     ['/', 'Settings', '/settings'],
     ['/courses', 'Add course', '/course/new'],
     ['/courses', /^NET101/, COURSE_ROUTE],
@@ -28,7 +28,7 @@ describe('a double tap', () => {
     expect(getPathname()).toBe(route);
   });
 
-  it.each([
+  test.each([
     ['Back', /Subnetting basics/],
     ['Cancel', 'Edit'],
   ])('on %s pops one screen', async (closeButtonName, openButtonName) => {
@@ -40,7 +40,7 @@ describe('a double tap', () => {
 });
 
 describe('system Back', () => {
-  it('does not return to a saved form', async () => {
+  test('does not return to a saved form', async () => {
     const { getPathname } = await renderRoute('/courses');
     await pressButton('Add course');
     await fillField('Course code', 'ANA140');
@@ -50,7 +50,7 @@ describe('system Back', () => {
     expect(getPathname()).toBe('/courses');
   });
 
-  it('does not return to a deleted note', async () => {
+  test('does not return to a deleted note', async () => {
     const { getPathname } = await renderRoute('/courses');
     await pressButton(/^NET101/);
     await pressButton(/Subnetting basics/);
@@ -59,7 +59,7 @@ describe('system Back', () => {
     expect(getPathname()).toBe('/courses');
   });
 
-  it('leaves an unchanged form without asking', async () => {
+  test('leaves an unchanged form without asking', async () => {
     const { getPathname } = await renderRoute('/course/new');
     await performSystemBack();
     expect(getPathname()).toBe('/');
@@ -74,25 +74,25 @@ describe('system Back on an edited form', () => {
     return app;
   }
 
-  it('asks before discarding', async () => {
+  test('asks before discarding', async () => {
     await leaveEditedForm();
     expect(screen.getByRole('heading', { name: 'Discard changes?' })).toBeOnTheScreen();
   });
 
-  it('keeps the input after "Keep editing"', async () => {
+  test('keeps the input after "Keep editing"', async () => {
     await leaveEditedForm();
     await pressButton('Keep editing');
     expect(screen.getByLabelText('Course code')).toHaveDisplayValue('ANA140');
   });
 
-  it('asks again after "Keep editing"', async () => {
+  test('asks again after "Keep editing"', async () => {
     await leaveEditedForm();
     await pressButton('Keep editing');
     await performSystemBack();
     expect(screen.getByRole('heading', { name: 'Discard changes?' })).toBeOnTheScreen();
   });
 
-  it('leaves after "Discard"', async () => {
+  test('leaves after "Discard"', async () => {
     const { getPathname } = await leaveEditedForm();
     await pressButton('Discard');
     expect(getPathname()).toBe('/');
@@ -100,19 +100,19 @@ describe('system Back on an edited form', () => {
 });
 
 describe('an unknown route', () => {
-  it('shows the not-found state', async () => {
+  test('shows the not-found state', async () => {
     await renderRoute('/unknown/page');
     expect(screen.getByRole('heading', { name: 'Page not found' })).toBeOnTheScreen();
   });
 
-  it('goes back to the Dashboard', async () => {
+  test('goes back to the Dashboard', async () => {
     const { getPathname } = await renderRoute('/unknown/page');
     await pressButton('Go back');
     expect(getPathname()).toBe('/');
   });
 });
 
-it.each([
+test.each([
   ['none', true],
   ['default', false],
 ])('uses the transition "%s" when Reduce Motion is %s', async (animation, isMotionReduced) => {

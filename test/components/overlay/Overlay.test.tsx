@@ -15,7 +15,7 @@ async function openOverlay(route = COURSE_ROUTE, buttonName = 'Subnetting') {
   return app;
 }
 
-it.each([
+test.each([
   [COURSE_ROUTE, 'Subnetting'],
   [COURSE_ROUTE, 'Delete'],
   ['/slot/slot', 'Course'],
@@ -31,7 +31,7 @@ it.each([
   expect(storage.writtenKeys).toEqual([]);
 });
 
-it.each(['press', 'accessibilityTap', 'accessibilityEscape'])(
+test.each(['press', 'accessibilityTap', 'accessibilityEscape'])(
   'closes on the %s event of the backdrop',
   async (eventName) => {
     await openOverlay();
@@ -40,13 +40,13 @@ it.each(['press', 'accessibilityTap', 'accessibilityEscape'])(
   },
 );
 
-it('dismisses a keyboard that is already open', async () => {
+test('dismisses a keyboard that is already open', async () => {
   const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
   await openOverlay();
   expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
 
-it('has no native transition that could overlap a navigation', async () => {
+test('has no native transition that could overlap a navigation', async () => {
   await openOverlay();
   expect(listNativeViews('Modal')[0]).toHaveProp('animationType', 'none');
 });

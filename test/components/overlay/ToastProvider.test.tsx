@@ -28,28 +28,28 @@ async function expectToastDuration(durationMs: number) {
   expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
 }
 
-it('announces the message once', async () => {
+test('announces the message once', async () => {
   const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
   await showFailureToast();
   expect(announce.mock.calls).toEqual([[SAVE_FAILURE_MESSAGE]]);
 });
 
-it('dismisses a message after 4 seconds', async () => {
+test('dismisses a message after 4 seconds', async () => {
   await showFailureToast();
   await expectToastDuration(4000);
 });
 
-it('offers Undo for 8 seconds', async () => {
+test('offers Undo for 8 seconds', async () => {
   await showUndoToast();
   await expectToastDuration(8000);
 });
 
-it('offers Undo for as long as the accessibility settings require', async () => {
+test('offers Undo for as long as the accessibility settings require', async () => {
   await showUndoToast({ getAccessibleTimeout: async () => 30_000 });
   await expectToastDuration(30_000);
 });
 
-it('moves the toast into an open sheet', async () => {
+test('moves the toast into an open sheet', async () => {
   await showFailureToast();
   await pressButton('Time format');
   const [sheet] = listNativeViews('Modal');

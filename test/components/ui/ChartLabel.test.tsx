@@ -9,11 +9,11 @@ function renderLabel(fontScale: number) {
   return screen.getByText('Mon');
 }
 
-it('has the caption size at font scale 1', () => {
+test('has the caption size at font scale 1', () => {
   expect(renderLabel(1)).toHaveStyle({ fontSize: 12, lineHeight: 16 });
 });
 
-it('limits the font size and the line height at font scale 2', () => {
+test('limits the font size and the line height at font scale 2', () => {
   const label = renderLabel(2);
   expect(label).toHaveStyle({ fontSize: 12 * 1.15, lineHeight: 16 * 1.15 });
   expect(label).toHaveProp('allowFontScaling', false);

@@ -8,10 +8,10 @@ function renderStyle(fontScale: number) {
   return renderHook(() => useTextColumnStyle(100)).result.current;
 }
 
-it('scales the flex basis with the font, up to the width of the row', () => {
+test('scales the flex basis with the font, up to the width of the row', () => {
   expect(renderStyle(2)).toMatchObject({ flexBasis: 200, maxWidth: '100%' });
 });
 
-it('has no flexShrink, with which Yoga would ignore the flex basis', () => {
+test('has no flexShrink, with which Yoga would ignore the flex basis', () => {
   expect(renderStyle(1)).not.toHaveProperty('flexShrink');
 });

@@ -34,21 +34,21 @@ async function returnToTab(name: string) {
   await openTab(name);
 }
 
-it('removes the exam, classes and topics from the Dashboard', async () => {
+test('removes the exam, classes and topics from the Dashboard', async () => {
   await archiveCourse();
   await returnToTab('Dashboard');
   expect(listControlNames('button', /NET101/)).toEqual([]);
   expect(screen.getByRole('button', { name: /^All topics, No topics/ })).toBeOnTheScreen();
 });
 
-it('removes the classes and their overlap warnings from the timetable', async () => {
+test('removes the classes and their overlap warnings from the timetable', async () => {
   await archiveCourse();
   await returnToTab('Timetable');
   expect(screen.getByText('Search Basics')).toBeOnTheScreen();
   expect(screen.queryAllByText(/NET101/)).toHaveLength(0);
 });
 
-it('shows no overlap warning in Slot Form', async () => {
+test('shows no overlap warning in Slot Form', async () => {
   await archiveCourse();
   await returnToTab('Timetable');
   await pressButton(/^SEO110,/);
@@ -56,7 +56,7 @@ it('shows no overlap warning in Slot Form', async () => {
   expect(screen.queryByText(/Overlaps/)).not.toBeOnTheScreen();
 });
 
-it.each(['/slot/new', '/note/new', '/session/new'])(
+test.each(['/slot/new', '/note/new', '/session/new'])(
   'omits the course from the picker of %s',
   async (route) => {
     await renderApp({
@@ -70,40 +70,43 @@ it.each(['/slot/new', '/note/new', '/session/new'])(
   },
 );
 
-it('keeps the notes searchable', async () => {
+test('keeps the notes searchable', async () => {
   await archiveCourse();
   await returnToTab('Notes');
   await fillField('Search notes', 'subnet');
   expect(screen.getByRole('button', { name: /^Subnetting basics, NET101/ })).toBeOnTheScreen();
 });
 
-it('keeps the label of the study sessions', async () => {
+test('keeps the label of the study sessions', async () => {
   await archiveCourse();
   await returnToTab('Study');
   expect(screen.getByRole('button', { name: /^NET101/ })).toBeOnTheScreen();
 });
 
-it('keeps the code taken', async () => {
+test('keeps the code taken', async () => {
   await renderApp({ route: '/course/new', data: { courses: [buildArchivedCourse()] } });
   await fillField('Course code', 'net101');
   await pressButton('Save');
   expect(screen.getByText('A course with this code already exists')).toBeOnTheScreen();
 });
 
-it('lists the course under "Archived"', async () => {
+test('lists the course under "Archived"', async () => {
   await archiveCourse();
   await returnToTab('Courses');
   const labels = screen.getAllByText(/^(NET101|SEO110|Archived)$/);
   expect(labels.map((label) => label.props.children)).toEqual(['SEO110', 'Archived', 'NET101']);
 });
 
-it.each(['Restore', 'Undo'])('returns the course to the Dashboard after %s', async (buttonName) => {
-  await archiveCourse();
-  await pressButton(buttonName);
-  await returnToTab('Dashboard');
-  expect(listControlNames('button', /NET101/)).toEqual([
-    expect.stringContaining('10 days left'),
-    expect.stringContaining('Tuesday 09:00'),
-    'Subnetting, NET101',
-  ]);
-});
+test.each(['Restore', 'Undo'])(
+  'returns the course to the Dashboard after %s',
+  async (buttonName) => {
+    await archiveCourse();
+    await pressButton(buttonName);
+    await returnToTab('Dashboard');
+    expect(listControlNames('button', /NET101/)).toEqual([
+      expect.stringContaining('10 days left'),
+      expect.stringContaining('Tuesday 09:00'),
+      'Subnetting, NET101',
+    ]);
+  },
+);

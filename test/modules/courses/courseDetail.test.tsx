@@ -8,7 +8,7 @@ import { buildCourse, buildNote, buildSlot, buildTopic } from '@test/support/rec
 import { renderApp } from '@test/support/renderApp';
 
 describe('content', () => {
-  it('shows the countdown with the exam pace', async () => {
+  test('shows the countdown with the exam pace', async () => {
     await renderCourseDetail({
       courses: [buildCourse({ examDate: '2026-03-11' })],
       topics: [buildTopic()],
@@ -17,14 +17,14 @@ describe('content', () => {
     expect(screen.getByText('1 topic left · 1 a day to finish')).toBeOnTheScreen();
   });
 
-  it('expands a long description', async () => {
+  test('expands a long description', async () => {
     const description = 'a'.repeat(300);
     await renderCourseDetail({ courses: [buildCourse({ description })] });
     await pressButton('Show more');
     expect(screen.getByText(description)).not.toHaveProp('numberOfLines');
   });
 
-  it('lists the three latest notes', async () => {
+  test('lists the three latest notes', async () => {
     const notes = [2, 4, 1, 3].map((day) =>
       buildNote({ title: `Lesson ${day}`, classDate: `2026-03-0${day}` }),
     );
@@ -36,7 +36,7 @@ describe('content', () => {
     ]);
   });
 
-  it('lists the weekly classes of this course only', async () => {
+  test('lists the weekly classes of this course only', async () => {
     await renderCourseDetail({
       courses: [buildCourse(), buildCourse({ code: 'ANA140' })],
       slots: [buildSlot(), buildSlot({ courseId: 'ana140', day: 1 })],
@@ -44,7 +44,7 @@ describe('content', () => {
     expect(listControlNames('button', /09:00–10:30/)).toEqual([expect.stringMatching(/^Tuesday/)]);
   });
 
-  it.each(['Add class', 'Add note'])('preselects the course after "%s"', async (buttonName) => {
+  test.each(['Add class', 'Add note'])('preselects the course after "%s"', async (buttonName) => {
     await renderCourseDetail({ courses: [buildCourse({ code: 'ANA140' }), buildCourse()] });
     await pressButton(buttonName);
     expect(screen.getByRole('button', { name: 'Course' })).toHaveAccessibilityValue({
@@ -54,7 +54,7 @@ describe('content', () => {
 });
 
 describe('unknown course', () => {
-  it.each(['/course/unknown', '/course/unknown/edit', '/course/unknown/syllabus'])(
+  test.each(['/course/unknown', '/course/unknown/edit', '/course/unknown/syllabus'])(
     'offers a way back from %s',
     async (route) => {
       const { getPathname } = await renderApp({ route });
@@ -66,7 +66,7 @@ describe('unknown course', () => {
 });
 
 describe('deletion', () => {
-  it('states what else is deleted', async () => {
+  test('states what else is deleted', async () => {
     await renderCourseDetail({ topics: [buildTopic(), buildTopic()], slots: [buildSlot()] });
     await pressButton('Delete');
     expect(
@@ -74,14 +74,14 @@ describe('deletion', () => {
     ).toBeOnTheScreen();
   });
 
-  it('writes nothing after Cancel', async () => {
+  test('writes nothing after Cancel', async () => {
     const { storage } = await renderCourseDetail();
     await pressButton('Delete');
     await pressButton('Cancel');
     expect(storage.writtenKeys).toEqual([]);
   });
 
-  it('keeps the course open and shows the toast when the write fails', async () => {
+  test('keeps the course open and shows the toast when the write fails', async () => {
     const { storage } = await renderCourseDetail();
     storage.failNextWrite();
     await pressButton('Delete');

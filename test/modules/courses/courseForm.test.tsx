@@ -22,7 +22,7 @@ async function openEditForm() {
 }
 
 describe('new course', () => {
-  it('shows Course Detail after Save', async () => {
+  test('shows Course Detail after Save', async () => {
     await fillNewCourse();
     await fillField('Description', 'Ranking and crawling');
     await pressButton('Save');
@@ -30,7 +30,7 @@ describe('new course', () => {
     expect(screen.getByText('Ranking and crawling')).toBeOnTheScreen();
   });
 
-  it('saves and navigates once for a double tap on Save', async () => {
+  test('saves and navigates once for a double tap on Save', async () => {
     const { storage, getPathname } = await fillNewCourse();
     const saveButton = screen.getByRole('button', { name: 'Save' });
     await act(async () => {
@@ -42,7 +42,7 @@ describe('new course', () => {
     expect(getPathname()).toBe('/courses');
   });
 
-  it('shows the error of each invalid field and saves nothing', async () => {
+  test('shows the error of each invalid field and saves nothing', async () => {
     const { storage } = await fillNewCourse();
     await fillField('Course code', 'a'.repeat(21));
     await fillField('Course name', '  ');
@@ -52,12 +52,12 @@ describe('new course', () => {
     expect(storage.writtenKeys).toEqual([]);
   });
 
-  it('preselects the least used color', async () => {
+  test('preselects the least used color', async () => {
     await fillNewCourse();
     expect(screen.getByRole('radio', { name: 'orange' })).toBeChecked();
   });
 
-  it('stores the picked date in Asia/Dhaka at 00:30', async () => {
+  test('stores the picked date in Asia/Dhaka at 00:30', async () => {
     setTimeZone('Asia/Dhaka');
     const { storage } = await renderApp({
       route: `${COURSE_ROUTE}/edit`,
@@ -69,7 +69,7 @@ describe('new course', () => {
     expect(storage.readValue('courses')).toMatchObject([{ examDate: '2026-03-20' }]);
   });
 
-  it('keeps the input and shows the toast when the write fails', async () => {
+  test('keeps the input and shows the toast when the write fails', async () => {
     const { storage } = await fillNewCourse();
     storage.failNextWrite();
     await pressButton('Save');
@@ -77,14 +77,14 @@ describe('new course', () => {
     expect(screen.getByLabelText('Course name')).toHaveDisplayValue('Search Basics');
   });
 
-  it('keeps the input after Cancel and "Keep editing"', async () => {
+  test('keeps the input after Cancel and "Keep editing"', async () => {
     await fillNewCourse();
     await pressButton('Cancel');
     await pressButton('Keep editing');
     expect(screen.getByLabelText('Course name')).toHaveDisplayValue('Search Basics');
   });
 
-  it('closes without saving after Cancel and Discard', async () => {
+  test('closes without saving after Cancel and Discard', async () => {
     const { storage, getPathname } = await fillNewCourse();
     await pressButton('Cancel');
     await pressButton('Discard');
@@ -94,7 +94,7 @@ describe('new course', () => {
 });
 
 describe('existing course', () => {
-  it('saves under its own code and returns to Course Detail', async () => {
+  test('saves under its own code and returns to Course Detail', async () => {
     const { storage, getPathname } = await openEditForm();
     await fillField('Course name', 'Networks');
     await pressControl('radio', 'teal');
@@ -105,14 +105,14 @@ describe('existing course', () => {
     expect(getPathname()).toBe(COURSE_ROUTE);
   });
 
-  it('clears the exam date', async () => {
+  test('clears the exam date', async () => {
     await openEditForm();
     await pressButton('Clear exam date');
     await pressButton('Save');
     expect(screen.getByText('No exam date')).toBeOnTheScreen();
   });
 
-  it('closes an unchanged form without a question', async () => {
+  test('closes an unchanged form without a question', async () => {
     const { getPathname } = await openEditForm();
     await pressButton('Cancel');
     expect(getPathname()).toBe(COURSE_ROUTE);

@@ -17,24 +17,24 @@ function listCardNames() {
   return listControlNames('button', /^(NET101|SEO110),/);
 }
 
-it('lists courses by code with their exam date and progress', async () => {
+test('lists courses by code with their exam date and progress', async () => {
   await renderApp({ route: '/courses', data: DATA });
   expect(listCardNames()).toEqual([NET_CARD, SEO_CARD]);
 });
 
-it('opens Course Detail from a card', async () => {
+test('opens Course Detail from a card', async () => {
   const { getPathname } = await renderApp({ route: '/courses', data: DATA });
   await pressButton(SEO_CARD);
   expect(getPathname()).toBe('/course/seo110');
 });
 
-it('lists only the courses that match the search', async () => {
+test('lists only the courses that match the search', async () => {
   await renderApp({ route: '/courses', data: DATA });
   await fillField('Search courses', 'basics');
   expect(listCardNames()).toEqual([SEO_CARD]);
 });
 
-it('offers to clear a search without results', async () => {
+test('offers to clear a search without results', async () => {
   await renderApp({ route: '/courses', data: DATA });
   await fillField('Search courses', 'chemistry');
   await pressButton('Show all courses');

@@ -21,11 +21,11 @@ describe('500 topics in one course', () => {
     await advanceClock(LAYOUT_DELAY_MS);
   });
 
-  it('mounts about one screen of rows', () => {
+  test('mounts about one screen of rows', () => {
     expect(screen.getAllByLabelText(/, Not Started$/).length).toBeLessThan(MAX_MOUNTED_ROW_COUNT);
   });
 
-  it('renders one row for a status tap', async () => {
+  test('renders one row for a status tap', async () => {
     cardRowSpy.mockClear();
     await pressButton('Protocol P3, Not Started');
     expect(cardRowSpy).toHaveBeenCalledTimes(1);
@@ -41,12 +41,12 @@ describe('a review of 500 topics', () => {
     await advanceClock(LAYOUT_DELAY_MS);
   });
 
-  it('mounts about one screen of rows', () => {
+  test('mounts about one screen of rows', () => {
     expect(screen.getByText('500 topics found')).toBeOnTheScreen();
     expect(screen.getAllByRole('checkbox').length).toBeLessThan(MAX_MOUNTED_ROW_COUNT);
   });
 
-  it('renders one row for a checkbox tap', async () => {
+  test('renders one row for a checkbox tap', async () => {
     cardRowSpy.mockClear();
     await pressControl('checkbox', 'Protocol P3');
     expect(cardRowSpy).toHaveBeenCalledTimes(1);

@@ -23,24 +23,24 @@ function getCheckbox(name: string) {
 }
 
 describe('review', () => {
-  it('keeps text without topics editable, with a message', async () => {
+  test('keeps text without topics editable, with a message', async () => {
     await reviewSyllabus('---');
     expect(screen.getByText(/^No topics found/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Syllabus text')).toHaveDisplayValue('---');
   });
 
-  it('starts a topic of the course unselected', async () => {
+  test('starts a topic of the course unselected', async () => {
     await reviewSyllabus(SYLLABUS, ['routing']);
     expect(getCheckbox('Routing')).not.toBeChecked();
     expect(getCheckbox('Routing')).toHaveTextContent(/Already in this course/);
   });
 
-  it('lists a skipped line with its reason', async () => {
+  test('lists a skipped line with its reason', async () => {
     await reviewSyllabus();
     expect(getCheckbox('Services')).toHaveTextContent(/Heading/);
   });
 
-  it('keeps the selection after a step back', async () => {
+  test('keeps the selection after a step back', async () => {
     await reviewSyllabus();
     await pressControl('checkbox', 'Routing');
     await pressButton('Back');
@@ -48,7 +48,7 @@ describe('review', () => {
     expect(getCheckbox('Routing')).not.toBeChecked();
   });
 
-  it('parses again after the text changes', async () => {
+  test('parses again after the text changes', async () => {
     await reviewSyllabus();
     await pressButton('Back');
     await fillField('Syllabus text', 'Firewalls');
@@ -56,14 +56,14 @@ describe('review', () => {
     expect(screen.getByRole('button', { name: 'Add 1 topic' })).toBeOnTheScreen();
   });
 
-  it('asks before discarding the pasted text', async () => {
+  test('asks before discarding the pasted text', async () => {
     await reviewSyllabus();
     await pressButton('Back');
     await pressButton('Back');
     expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
   });
 
-  it('asks before a tap outside discards an edited title', async () => {
+  test('asks before a tap outside discards an edited title', async () => {
     await reviewSyllabus();
     await pressButton('Edit Routing');
     await fillField('Topic title', 'OSPF');
@@ -73,7 +73,7 @@ describe('review', () => {
 });
 
 describe('adding', () => {
-  it('appends the selected topics in one write', async () => {
+  test('appends the selected topics in one write', async () => {
     const { storage } = await reviewSyllabus(SYLLABUS, ['Cabling']);
     await pressControl('checkbox', 'Routing');
     await pressButton('Add 2 topics');
@@ -81,14 +81,14 @@ describe('adding', () => {
     expect(storage.writtenKeys).toEqual(['topics']);
   });
 
-  it('adds a selected skipped line at its original position', async () => {
+  test('adds a selected skipped line at its original position', async () => {
     await reviewSyllabus();
     await pressControl('checkbox', 'Services');
     await pressButton('Add 4 topics');
     expect(listTopicTitles()).toEqual(['Subnetting', 'Routing', 'Services', 'DNS']);
   });
 
-  it('adds an edited title', async () => {
+  test('adds an edited title', async () => {
     await reviewSyllabus();
     await pressButton('Edit Routing');
     await fillField('Topic title', 'OSPF');
@@ -97,14 +97,14 @@ describe('adding', () => {
     expect(listTopicTitles()).toEqual(['Subnetting', 'OSPF', 'DNS']);
   });
 
-  it('removes only the added topics after Undo', async () => {
+  test('removes only the added topics after Undo', async () => {
     await reviewSyllabus(SYLLABUS, ['Cabling']);
     await pressButton('Add 3 topics');
     await pressButton('Undo');
     expect(listTopicTitles()).toEqual(['Cabling']);
   });
 
-  it('adds the topics once for a double tap', async () => {
+  test('adds the topics once for a double tap', async () => {
     const { storage } = await reviewSyllabus();
     const addButton = screen.getByRole('button', { name: 'Add 3 topics' });
     await act(async () => {
@@ -114,14 +114,14 @@ describe('adding', () => {
     expect(storage.readValue('topics')).toHaveLength(3);
   });
 
-  it('rejects an empty selection', async () => {
+  test('rejects an empty selection', async () => {
     await reviewSyllabus();
     await pressButton('Select none');
     await pressButton('Add 0 topics');
     expect(screen.getByText('Tick at least one topic')).toBeOnTheScreen();
   });
 
-  it('opens the editor for a title over the length limit', async () => {
+  test('opens the editor for a title over the length limit', async () => {
     const longTitle = `A${'a'.repeat(150)}`;
     const { storage } = await reviewSyllabus(`- DNS\n- ${longTitle}`);
     await pressButton('Add 2 topics');
@@ -129,7 +129,7 @@ describe('adding', () => {
     expect(storage.writtenKeys).toEqual([]);
   });
 
-  it('keeps the review and shows the toast when the write fails', async () => {
+  test('keeps the review and shows the toast when the write fails', async () => {
     const { storage } = await reviewSyllabus();
     storage.failNextWrite();
     await pressButton('Add 3 topics');

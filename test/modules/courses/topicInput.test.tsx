@@ -21,7 +21,7 @@ function getInput() {
 }
 
 describe('saving', () => {
-  it('keeps the same input open and empty after the return key', async () => {
+  test('keeps the same input open and empty after the return key', async () => {
     await typeTopic('Routing');
     const input = getInput();
     await act(async () => fireEvent(input, 'submitEditing'));
@@ -29,7 +29,7 @@ describe('saving', () => {
     expect(input).toHaveDisplayValue('');
   });
 
-  it('appends each topic as Not Started', async () => {
+  test('appends each topic as Not Started', async () => {
     await typeTopic('Routing');
     await pressButton('Save topic');
     await fillField('Topic title', 'DNS');
@@ -37,7 +37,7 @@ describe('saving', () => {
     expect(listStatusChipNames()).toEqual(['Routing, Not Started', 'DNS, Not Started']);
   });
 
-  it('clears a filter that would hide the new topic', async () => {
+  test('clears a filter that would hide the new topic', async () => {
     await renderCourseDetail({ topics: [buildTopic()] });
     await pressControl('radio', 'Completed 0');
     await pressButton('Add topic');
@@ -46,13 +46,13 @@ describe('saving', () => {
     expect(listTopicTitles()).toEqual(['Subnetting', 'DNS']);
   });
 
-  it('rejects a blank title', async () => {
+  test('rejects a blank title', async () => {
     await typeTopic('  ');
     await pressButton('Save topic');
     expect(screen.getByText('Enter a topic title')).toBeOnTheScreen();
   });
 
-  it('keeps the title and shows the toast when the write fails', async () => {
+  test('keeps the title and shows the toast when the write fails', async () => {
     const { storage } = await typeTopic('Routing');
     storage.failNextWrite();
     await pressButton('Save topic');
@@ -62,7 +62,7 @@ describe('saving', () => {
 });
 
 describe('leaving', () => {
-  it.each(['Back', 'Stop adding topics'])(
+  test.each(['Back', 'Stop adding topics'])(
     'keeps a typed title after "%s" and "Keep editing"',
     async (buttonName) => {
       await typeTopic('Routing');
@@ -72,13 +72,13 @@ describe('leaving', () => {
     },
   );
 
-  it('closes a blank input without a question', async () => {
+  test('closes a blank input without a question', async () => {
     await typeTopic(' ');
     await pressButton('Stop adding topics');
     expect(screen.queryByLabelText('Topic title')).not.toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     ['the title was saved', ['Save topic', 'Back']],
     ['the title was discarded', ['Stop adding topics', 'Discard', 'Back']],
     ['the course was deleted', ['Delete', 'Delete']],

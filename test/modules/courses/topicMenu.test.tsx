@@ -24,7 +24,7 @@ async function openMenu(topicId: string) {
 }
 
 describe('moving', () => {
-  it('stays open so that a topic moves several rows', async () => {
+  test('stays open so that a topic moves several rows', async () => {
     await openMenu('DNS');
     await pressButton('Move up');
     await pressButton('Move up');
@@ -32,14 +32,14 @@ describe('moving', () => {
     expect(listTopicTitles()).toEqual(['DNS', 'Subnetting', 'Routing']);
   });
 
-  it('disables Move down once the topic is last', async () => {
+  test('disables Move down once the topic is last', async () => {
     await openMenu('Routing');
     await pressButton('Move down');
     expect(screen.getByText('Topic 3 of 3')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Move down' })).toBeDisabled();
   });
 
-  it('moves past topics that the filter hides', async () => {
+  test('moves past topics that the filter hides', async () => {
     await renderCourseDetail(DATA);
     await pressButton('Routing, Not Started');
     await pressControl('radio', 'Not Started 2');
@@ -51,13 +51,13 @@ describe('moving', () => {
 });
 
 describe('deleting', () => {
-  it('removes the topic', async () => {
+  test('removes the topic', async () => {
     await openMenu('Routing');
     await pressButton('Delete');
     expect(listTopicTitles()).toEqual(['Subnetting', 'DNS']);
   });
 
-  it('restores the position after Undo', async () => {
+  test('restores the position after Undo', async () => {
     await openMenu('Routing');
     await pressButton('Delete');
     await pressButton('Undo');
@@ -73,19 +73,19 @@ describe('renaming', () => {
     return app;
   }
 
-  it('saves the title', async () => {
+  test('saves the title', async () => {
     await typeTitle('OSPF');
     await pressButton('Save');
     expect(listTopicTitles()).toEqual(['Subnetting', 'OSPF', 'DNS']);
   });
 
-  it('rejects a blank title', async () => {
+  test('rejects a blank title', async () => {
     await typeTitle(' ');
     await pressButton('Save');
     expect(screen.getByText('Enter a topic title')).toBeOnTheScreen();
   });
 
-  it('keeps the title and shows the toast when the write fails', async () => {
+  test('keeps the title and shows the toast when the write fails', async () => {
     const { storage } = await typeTitle('OSPF');
     storage.failNextWrite();
     await pressButton('Save');
@@ -93,14 +93,14 @@ describe('renaming', () => {
     expect(screen.getByLabelText('Topic title')).toHaveDisplayValue('OSPF');
   });
 
-  it('keeps an edit after a tap outside and "Keep editing"', async () => {
+  test('keeps an edit after a tap outside and "Keep editing"', async () => {
     await typeTitle('OSPF');
     await pressButton('Close');
     await pressButton('Keep editing');
     expect(screen.getByLabelText('Topic title')).toHaveDisplayValue('OSPF');
   });
 
-  it('closes without saving after a tap outside and Discard', async () => {
+  test('closes without saving after a tap outside and Discard', async () => {
     const { storage } = await typeTitle('OSPF');
     await pressButton('Close');
     await pressButton('Discard');
@@ -108,7 +108,7 @@ describe('renaming', () => {
     expect(storage.writtenKeys).toEqual([]);
   });
 
-  it('closes without a question when the title is unchanged', async () => {
+  test('closes without a question when the title is unchanged', async () => {
     await typeTitle('Routing');
     await pressButton('Close');
     expect(screen.queryByLabelText('Topic title')).not.toBeOnTheScreen();
@@ -116,7 +116,7 @@ describe('renaming', () => {
 });
 
 describe('accessibility actions', () => {
-  it('offers the commands that apply to the row', async () => {
+  test('offers the commands that apply to the row', async () => {
     await renderCourseDetail(DATA);
     expect(screen.getByLabelText('Subnetting').props.accessibilityActions).toMatchObject([
       { label: 'Rename' },
@@ -125,7 +125,7 @@ describe('accessibility actions', () => {
     ]);
   });
 
-  it('executes the chosen command', async () => {
+  test('executes the chosen command', async () => {
     await renderCourseDetail(DATA);
     const event = { nativeEvent: { actionName: 'Move down' } };
     await act(async () =>

@@ -18,13 +18,13 @@ const DATA = {
 };
 
 describe('status chip', () => {
-  it('plays haptic feedback once for a tap', async () => {
+  test('plays haptic feedback once for a tap', async () => {
     const { services } = await renderCourseDetail(DATA);
     await pressButton('Routing, Not Started');
     expect(services.playHapticFeedback).toHaveBeenCalledTimes(1);
   });
 
-  it('shows the toast in place of a change when the write fails', async () => {
+  test('shows the toast in place of a change when the write fails', async () => {
     const { services, storage } = await renderCourseDetail(DATA);
     storage.failNextWrite();
     await pressButton('Routing, Not Started');
@@ -42,18 +42,18 @@ describe('status filter', () => {
     await pressButton('Subnetting, In Progress');
   }
 
-  it('keeps a tapped topic among the matching ones', async () => {
+  test('keeps a tapped topic among the matching ones', async () => {
     await completeFilteredTopic();
     expect(listStatusChipNames()).toEqual(['Subnetting, Completed', 'Routing, Not Started']);
   });
 
-  it('hides the tapped topic when the filter changes', async () => {
+  test('hides the tapped topic when the filter changes', async () => {
     await completeFilteredTopic();
     await pressControl('radio', 'In Progress 1');
     expect(listTopicTitles()).toEqual(['DNS']);
   });
 
-  it('offers to clear a filter without results', async () => {
+  test('offers to clear a filter without results', async () => {
     await renderCourseDetail(DATA);
     await pressControl('radio', 'Completed 0');
     await pressButton('Show all topics');

@@ -7,7 +7,7 @@ import { renderApp } from '@test/support/renderApp';
 import { setTimeZone } from '@test/support/timeZone';
 
 describe('time zones', () => {
-  it.each([
+  test.each([
     ['Africa/Cairo', '2026-04-24T09:00', '2026-04-25'],
     ['America/Los_Angeles', '2026-03-10T23:30', '2026-03-11'],
   ])('shows "1 day left" in %s at %s for an exam on %s', async (timeZone, now, examDate) => {
@@ -16,7 +16,7 @@ describe('time zones', () => {
     expect(screen.getByText('1 day left')).toBeOnTheScreen();
   });
 
-  it("shows Monday's classes in Pacific/Noumea while it is Sunday in UTC", async () => {
+  test("shows Monday's classes in Pacific/Noumea while it is Sunday in UTC", async () => {
     setTimeZone('Pacific/Noumea');
     await renderApp({
       now: '2026-03-09T08:00',
@@ -25,7 +25,7 @@ describe('time zones', () => {
     expect(screen.getByText('Starts in 1 h')).toBeOnTheScreen();
   });
 
-  it('keeps the day and time of a class when the time zone changes', async () => {
+  test('keeps the day and time of a class when the time zone changes', async () => {
     setTimeZone('UTC');
     const slots = [buildSlot({ startTime: '14:00', endTime: '15:00' })];
     await renderApp({ now: '2026-03-10T08:00', data: { courses: [buildCourse()], slots } });
@@ -60,16 +60,16 @@ describe('midnight between Sunday and Monday', () => {
     }),
   );
 
-  it('counts 9–15 March as the week before midnight', () => {
+  test('counts 9–15 March as the week before midnight', () => {
     expect(screen.getByRole('button', { name: /^This week, 2 h,/ })).toBeOnTheScreen();
   });
 
-  it('changes the countdown, the week and the classes in the foreground', async () => {
+  test('changes the countdown, the week and the classes in the foreground', async () => {
     await advanceClock(2 * 60_000);
     expect(listDateDependentNames()).toEqual(MONDAY_NAMES);
   });
 
-  it('changes the countdown, the week and the classes on return from the background', async () => {
+  test('changes the countdown, the week and the classes on return from the background', async () => {
     await setAppState('background');
     await advanceClock(2 * 60_000);
     await setAppState('active');

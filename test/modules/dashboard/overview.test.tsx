@@ -22,14 +22,14 @@ const DATA = {
 };
 
 describe('exams', () => {
-  it('shows a card with the pace for each course that has an exam date', async () => {
+  test('shows a card with the pace for each course that has an exam date', async () => {
     await renderApp({ data: DATA });
     expect(listControlNames('button', /^(NET101|SEO110),/)).toEqual([
       'NET101, Networking, Fri, 20 Mar, 10 days left, 2 topics left · 2 a week to finish',
     ]);
   });
 
-  it('shows an exam today as urgent and a passed one as muted', async () => {
+  test('shows an exam today as urgent and a passed one as muted', async () => {
     const courses = [
       buildCourse({ examDate: '2026-03-10' }),
       buildCourse({ code: 'SEO110', examDate: '2026-03-09' }),
@@ -39,7 +39,7 @@ describe('exams', () => {
     expect(screen.getByText('Exam passed')).toHaveStyle({ color: LIGHT_COLORS.foreground.muted });
   });
 
-  it('shows three cards until "Show all" is pressed', async () => {
+  test('shows three cards until "Show all" is pressed', async () => {
     const courses = [1, 2, 3, 4].map((index) =>
       buildCourse({ code: `NET10${index}`, examDate: '2026-03-20' }),
     );
@@ -51,12 +51,12 @@ describe('exams', () => {
 });
 
 describe('progress', () => {
-  it('shows the completion of the topics of all courses', async () => {
+  test('shows the completion of the topics of all courses', async () => {
     await renderApp({ data: DATA });
     expect(screen.getByRole('button', { name: /^All topics, 1\/3, 33%/ })).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     [60, 0, /^This week, 1 h, Set a weekly target$/],
     [599, 600, /^This week, .*, 99%/],
     [720, 600, /^This week, .*, 100%, \+2 h over target$/],
@@ -71,7 +71,7 @@ describe('progress', () => {
     expect(screen.getByRole('button', { name })).toBeOnTheScreen();
   });
 
-  it('opens Study at the current week', async () => {
+  test('opens Study at the current week', async () => {
     await renderApp({ route: '/study', data: DATA });
     await pressButton('Previous week');
     await openTab('Dashboard');
@@ -81,13 +81,13 @@ describe('progress', () => {
 });
 
 describe('continue studying', () => {
-  it('keeps a topic visible after its chip is tapped', async () => {
+  test('keeps a topic visible after its chip is tapped', async () => {
     await renderApp({ data: DATA });
     await pressButton('Subnetting, In Progress');
     expect(screen.getByRole('button', { name: 'Subnetting, Completed' })).toBeOnTheScreen();
   });
 
-  it('removes a completed topic on return from its course', async () => {
+  test('removes a completed topic on return from its course', async () => {
     await renderApp({ data: DATA });
     await pressButton('Subnetting, In Progress');
     await pressButton('Subnetting, NET101');
@@ -98,7 +98,7 @@ describe('continue studying', () => {
 });
 
 describe('without an active course', () => {
-  it('shows the empty state once the last course is deleted', async () => {
+  test('shows the empty state once the last course is deleted', async () => {
     await renderApp({ data: { courses: [buildCourse({ examDate: '2026-03-20' })] } });
     await pressButton(/^NET101,/);
     await pressButton('Delete');
@@ -106,7 +106,7 @@ describe('without an active course', () => {
     expect(screen.getByRole('button', { name: 'Add your first course' })).toBeOnTheScreen();
   });
 
-  it('offers a new term when every course is archived', async () => {
+  test('offers a new term when every course is archived', async () => {
     await renderApp({ data: { courses: [buildArchivedCourse()] } });
     expect(screen.getByText('Ready for a new term')).toBeOnTheScreen();
   });

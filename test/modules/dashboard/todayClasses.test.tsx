@@ -13,7 +13,7 @@ import { renderApp } from '@test/support/renderApp';
 const DATA = { courses: [buildCourse({ code: 'ANA140' }), buildCourse()], slots: [buildSlot()] };
 const AFTER_CLASS = '2026-03-10T11:00';
 
-it('shows the running class with its progress and the minutes left', async () => {
+test('shows the running class with its progress and the minutes left', async () => {
   await renderApp({ data: DATA, now: '2026-03-10T09:45' });
   expect(screen.getByRole('button', { name: /^NET101,/ })).toHaveAccessibilityValue({
     text: 'Now, 45 min left',
@@ -23,13 +23,13 @@ it('shows the running class with its progress and the minutes left', async () =>
   });
 });
 
-it('counts down to the next class each minute', async () => {
+test('counts down to the next class each minute', async () => {
   await renderApp({ data: DATA, now: '2026-03-10T08:30' });
   await advanceClock(60_000);
   expect(screen.getByText('Starts in 29 min')).toBeOnTheScreen();
 });
 
-it('fills in the course and the date of a note for a finished class', async () => {
+test('fills in the course and the date of a note for a finished class', async () => {
   const { storage } = await renderApp({ data: DATA, now: AFTER_CLASS });
   await pressButton('Write note for NET101');
   await fillField('Title', 'Routing');
@@ -39,7 +39,7 @@ it('fills in the course and the date of a note for a finished class', async () =
   ]);
 });
 
-it('opens the note that has the course and the date of a finished class', async () => {
+test('opens the note that has the course and the date of a finished class', async () => {
   const notes = [
     buildNote({ classDate: '2026-03-03' }),
     buildNote({ courseId: 'ana140', classDate: '2026-03-10' }),
@@ -50,7 +50,7 @@ it('opens the note that has the course and the date of a finished class', async 
   expect(getPathname()).toBe('/note/expected');
 });
 
-it('follows a class that is moved to tomorrow', async () => {
+test('follows a class that is moved to tomorrow', async () => {
   await renderApp({ data: DATA });
   await pressButton('Open timetable');
   await pressButton(/^NET101,/);

@@ -26,12 +26,12 @@ function getButton(name: string | RegExp) {
   return screen.getByRole('button', { name });
 }
 
-it('explains that data stays on the phone', async () => {
+test('explains that data stays on the phone', async () => {
   await openSettings();
   expect(screen.getByText(/^Everything you enter stays on this phone/)).toBeOnTheScreen();
 });
 
-it('shows the weekly target after it is set', async () => {
+test('shows the weekly target after it is set', async () => {
   await openSettings();
   await pressButton('Weekly target');
   await fillField('Hours per week', '7,5');
@@ -40,7 +40,7 @@ it('shows the weekly target after it is set', async () => {
 });
 
 describe('appearance', () => {
-  it('applies Dark to other screens and to native controls', async () => {
+  test('applies Dark to other screens and to native controls', async () => {
     const { services } = await openSettings();
     await chooseOption('Appearance', /^Dark/);
     await pressButton('Back');
@@ -48,14 +48,14 @@ describe('appearance', () => {
     expect(services.setNativeAppearance).toHaveBeenLastCalledWith('dark');
   });
 
-  it('keeps the choice after a relaunch', async () => {
+  test('keeps the choice after a relaunch', async () => {
     const { storage } = await openSettings();
     await chooseOption('Appearance', /^Dark/);
     await relaunchApp(storage);
     expect(screen.getByText('Good morning')).toHaveStyle({ color: DARK_COLORS.foreground.text });
   });
 
-  it('keeps the previous choice and shows the toast when the write fails', async () => {
+  test('keeps the previous choice and shows the toast when the write fails', async () => {
     const { storage } = await openSettings();
     storage.failNextWrite();
     await chooseOption('Appearance', /^Dark/);
@@ -71,17 +71,17 @@ describe('12-hour time format', () => {
     await pressButton('Back');
   });
 
-  it('applies to the Dashboard', () => {
+  test('applies to the Dashboard', () => {
     expect(screen.getByText('2:00 PM')).toBeOnTheScreen();
   });
 
-  it('applies to Course Detail and Slot Form', async () => {
+  test('applies to Course Detail and Slot Form', async () => {
     await pressButton(/^NET101,/);
     await pressButton('Tuesday 2:00 PM–3:30 PM');
     expect(getButton('Start time')).toHaveTextContent(/2:00\sPM/);
   });
 
-  it('applies to both timetable views', async () => {
+  test('applies to both timetable views', async () => {
     await openTab('Timetable');
     expect(screen.getByText('2:00 PM')).toBeOnTheScreen();
     await pressControl('radio', 'Week');
@@ -98,20 +98,20 @@ describe('delete all data', () => {
     return app;
   }
 
-  it.each(['', 'delete'])('rejects the confirmation "%s"', async (text) => {
+  test.each(['', 'delete'])('rejects the confirmation "%s"', async (text) => {
     const { storage } = await typeConfirmation(text);
     await pressButton('Delete');
     expect(screen.getByText('Type DELETE in capital letters')).toBeOnTheScreen();
     expect(storage.writtenKeys).toEqual([]);
   });
 
-  it('writes nothing after Cancel', async () => {
+  test('writes nothing after Cancel', async () => {
     const { storage } = await typeConfirmation('DELETE');
     await pressButton('Cancel');
     expect(storage.writtenKeys).toEqual([]);
   });
 
-  it('keeps the dialog and shows the toast when the write fails', async () => {
+  test('keeps the dialog and shows the toast when the write fails', async () => {
     const { storage } = await typeConfirmation('DELETE');
     storage.failNextWrite();
     await pressButton('Delete');

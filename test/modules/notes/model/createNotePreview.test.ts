@@ -3,11 +3,11 @@ import { createNotePreview } from '@/modules/notes/model/createNotePreview';
 const LONG_TEXT = 'Some earlier words. '.repeat(20);
 
 describe('createNotePreview', () => {
-  it('joins lines with one space', () => {
+  test('joins lines with one space', () => {
     expect(createNotePreview('First\n\n  second', [])).toBe('First second');
   });
 
-  it.each([
+  test.each([
     ['there is no term', []],
     ['no term matches', ['mask']],
     ['the match is near the start', ['earlier']],
@@ -15,23 +15,23 @@ describe('createNotePreview', () => {
     expect(createNotePreview(LONG_TEXT, terms)).toBe(LONG_TEXT.slice(0, 200));
   });
 
-  it('starts at a word shortly before the earliest match', () => {
+  test('starts at a word shortly before the earliest match', () => {
     expect(createNotePreview(`${LONG_TEXT}Subnet and mask`, ['mask', 'subnet'])).toBe(
       '…Some earlier words. Subnet and mask',
     );
   });
 
-  it('finds the match after decomposed accents', () => {
+  test('finds the match after decomposed accents', () => {
     expect(createNotePreview(`${'vide\u0301o '.repeat(300)}mask`, ['mask'])).toBe(
       '…vidéo vidéo vidéo mask',
     );
   });
 
-  it('starts near the match in text without spaces', () => {
+  test('starts near the match in text without spaces', () => {
     expect(createNotePreview(`${'网'.repeat(300)}掩码`, ['掩码'])).toBe(`…${'网'.repeat(24)}掩码`);
   });
 
-  it('does not split a surrogate pair', () => {
+  test('does not split a surrogate pair', () => {
     expect(createNotePreview(`a${'📚'.repeat(150)}`, [])).toBe(`a${'📚'.repeat(99)}`);
   });
 });

@@ -2,7 +2,7 @@ import { getDraftTitle } from '@/modules/notes/model/getDraftTitle';
 import { buildNote, buildNoteDraft } from '@test/support/recordBuilders';
 
 describe('getDraftTitle', () => {
-  it.each([
+  test.each([
     [' Routing ', 'Routing'],
     ['  ', 'Untitled'],
   ])('converts %j to %j', (title, expected) => {

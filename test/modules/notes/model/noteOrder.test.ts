@@ -7,19 +7,19 @@ const newest = buildNote({ classDate: '2026-03-02', createdAt: '2026-03-02T09:00
 const notes = [middle, buildNote({ courseId: 'seo201' }), oldest, newest];
 
 describe('sortNotes', () => {
-  it('orders a copy by classDate, then createdAt, newest first', () => {
+  test('orders a copy by classDate, then createdAt, newest first', () => {
     expect(sortNotes(Object.freeze([middle, oldest, newest]))).toEqual([newest, middle, oldest]);
   });
 });
 
 describe('listCourseNotes', () => {
-  it('leaves out other courses', () => {
+  test('leaves out other courses', () => {
     expect(listCourseNotes(notes, 'net101')).toEqual([newest, middle, oldest]);
   });
 });
 
 describe('getNoteSequence', () => {
-  it.each([
+  test.each([
     [1, oldest, undefined, middle],
     [2, middle, oldest, newest],
     [3, newest, middle, undefined],

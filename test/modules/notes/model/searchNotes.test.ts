@@ -15,7 +15,7 @@ function searchTitles(query: string) {
 }
 
 describe('searchNotes', () => {
-  it.each([
+  test.each([
     ['c++', 'C++ basics'],
     ['(', 'Functions'],
     [' SUBNET ', 'Subnetting'],
@@ -26,15 +26,15 @@ describe('searchNotes', () => {
     expect(searchTitles(query)).toEqual([expectedTitle]);
   });
 
-  it('requires every term', () => {
+  test('requires every term', () => {
     expect(searchTitles('subnet video')).toEqual([]);
   });
 
-  it('returns every note without terms', () => {
+  test('returns every note without terms', () => {
     expect(searchNotes(notes, [])).toEqual(notes);
   });
 
-  it('searches the new text of an edited note', () => {
+  test('searches the new text of an edited note', () => {
     const note = buildNote({ summary: 'Switches' });
     searchNotes([note], ['routers']);
     expect(searchNotes([{ ...note, summary: 'Routers' }], ['routers'])).toHaveLength(1);

@@ -10,7 +10,7 @@ function listLessonTitles() {
 }
 
 describe('notes of one course', () => {
-  it('extends the latest three of Course Detail to all of that course', async () => {
+  test('extends the latest three of Course Detail to all of that course', async () => {
     const courses = [buildCourse(), buildCourse({ code: 'SEO201' })];
     const notes = [
       ...[1, 2, 3, 4].map((day) =>
@@ -24,7 +24,7 @@ describe('notes of one course', () => {
     expect(listLessonTitles()).toEqual(['Lesson 4', 'Lesson 3', 'Lesson 2', 'Lesson 1']);
   });
 
-  it('shows "Course not found" for an unknown courseId', async () => {
+  test('shows "Course not found" for an unknown courseId', async () => {
     await renderApp({ route: '/course/unknown/notes' });
     expect(screen.getByRole('heading', { name: 'Course not found' })).toBeOnTheScreen();
   });

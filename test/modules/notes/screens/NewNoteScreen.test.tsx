@@ -12,7 +12,7 @@ async function openForm(options: Parameters<typeof renderApp>[0] = {}) {
 }
 
 describe('saving a note', () => {
-  it('saves and closes once when Save is tapped twice', async () => {
+  test('saves and closes once when Save is tapped twice', async () => {
     const { storage, getPathname } = await openForm({ route: '/course/net101' });
     await fillField('Title', 'Routing');
     await pressButtonTwice('Save');
@@ -20,7 +20,7 @@ describe('saving a note', () => {
     expect(getPathname()).toBe('/course/net101');
   });
 
-  it('rejects a blank title', async () => {
+  test('rejects a blank title', async () => {
     const { storage } = await openForm();
     await fillField('Title', '   ');
     await pressButton('Save');
@@ -28,7 +28,7 @@ describe('saving a note', () => {
     expect(storage.writtenKeys).not.toContain('notes');
   });
 
-  it('rejects a summary over the limit without cutting it', async () => {
+  test('rejects a summary over the limit without cutting it', async () => {
     const summary = 'x'.repeat(10_001);
     await openForm();
     await fillField('Title', 'Routing');
@@ -38,7 +38,7 @@ describe('saving a note', () => {
     expect(screen.getByLabelText('Summary')).toHaveDisplayValue(summary);
   });
 
-  it('keeps the input for a second attempt when the write fails', async () => {
+  test('keeps the input for a second attempt when the write fails', async () => {
     const { storage } = await openForm();
     await fillField('Title', 'Routing');
     storage.failNextWrite();
@@ -50,7 +50,7 @@ describe('saving a note', () => {
 });
 
 describe('class date', () => {
-  it('defaults to the local date in Pacific/Noumea at 08:00', async () => {
+  test('defaults to the local date in Pacific/Noumea at 08:00', async () => {
     setTimeZone('Pacific/Noumea');
     const { storage } = await openForm({ now: '2026-03-09T08:00' });
     await fillField('Title', 'Routing');
@@ -58,7 +58,7 @@ describe('class date', () => {
     expect(storage.readValue('notes')).toMatchObject([{ classDate: '2026-03-09' }]);
   });
 
-  it('is stored as picked in Asia/Dhaka at 00:30', async () => {
+  test('is stored as picked in Asia/Dhaka at 00:30', async () => {
     setTimeZone('Asia/Dhaka');
     const { storage } = await openForm({ now: '2026-03-10T00:30' });
     await pickValue('Class date', '2026-03-20');
@@ -69,14 +69,14 @@ describe('class date', () => {
 });
 
 describe('Cancel', () => {
-  it('closes an unchanged form without a question or a write', async () => {
+  test('closes an unchanged form without a question or a write', async () => {
     const { storage, getPathname } = await openForm();
     await pressButton('Cancel');
     expect(getPathname()).toBe('/notes');
     expect(storage.writtenKeys).toEqual([]);
   });
 
-  it('keeps the input after "Keep editing"', async () => {
+  test('keeps the input after "Keep editing"', async () => {
     await openForm();
     await fillField('Title', 'Routing');
     await pressButton('Cancel');
@@ -86,7 +86,7 @@ describe('Cancel', () => {
 });
 
 describe('without active courses', () => {
-  it('offers to add a course, and shows the form on return', async () => {
+  test('offers to add a course, and shows the form on return', async () => {
     await openForm({ data: { courses: [buildArchivedCourse()] } });
     await pressButton('Add course');
     await fillField('Course code', 'WEB110');

@@ -30,12 +30,12 @@ async function addCourse() {
 }
 
 describe('draft of a new note', () => {
-  it('is stored without rewriting the notes', async () => {
+  test('is stored without rewriting the notes', async () => {
     const { storage } = await startNewNote();
     expect(new Set(storage.writtenKeys)).toEqual(new Set(['noteDraft']));
   });
 
-  it('is offered after a kill and can be saved', async () => {
+  test('is offered after a kill and can be saved', async () => {
     const { storage } = await startNewNote();
     await relaunchApp(storage, { route: '/notes' });
     await pressButton(BANNER_NAME);
@@ -46,7 +46,7 @@ describe('draft of a new note', () => {
     expect(screen.queryByRole('button', { name: BANNER_NAME })).toBeNull();
   });
 
-  it('is not offered after a kill just after Save', async () => {
+  test('is not offered after a kill just after Save', async () => {
     const { storage } = await startNewNote();
     storage.failAllWrites(1);
     await pressButton('Save');
@@ -55,7 +55,7 @@ describe('draft of a new note', () => {
     expect(screen.queryByRole('button', { name: BANNER_NAME })).toBeNull();
   });
 
-  it('is removed when the restored form is discarded', async () => {
+  test('is removed when the restored form is discarded', async () => {
     const { storage, getPathname } = await renderApp({
       route: '/notes',
       data: { courses, noteDraft: buildNoteDraft() },
@@ -69,7 +69,7 @@ describe('draft of a new note', () => {
 });
 
 describe('draft of an edited note', () => {
-  it('replaces that note when it is saved after a kill', async () => {
+  test('replaces that note when it is saved after a kill', async () => {
     const { storage } = await startEditingNote();
     await relaunchApp(storage, { route: '/notes' });
     await pressButton(BANNER_NAME);
@@ -77,7 +77,7 @@ describe('draft of an edited note', () => {
     expect(storage.readValue('notes')).toMatchObject([{ id: 'edited', summary: 'Revised' }]);
   });
 
-  it('is offered when the note is edited again after a kill', async () => {
+  test('is offered when the note is edited again after a kill', async () => {
     const { storage } = await startEditingNote();
     await relaunchApp(storage, { route: '/note/edited' });
     await pressButton('Edit');
@@ -85,7 +85,7 @@ describe('draft of an edited note', () => {
     expect(screen.getByLabelText('Summary')).toHaveDisplayValue('Revised');
   });
 
-  it('is removed when the edits are reverted', async () => {
+  test('is removed when the edits are reverted', async () => {
     const { storage } = await startEditingNote();
     await fillField('Summary', 'Original');
     expect(storage.readValue('noteDraft')).toBeNull();
@@ -93,7 +93,7 @@ describe('draft of an edited note', () => {
 });
 
 describe('draft whose course was deleted', () => {
-  it('keeps its text and asks for a course', async () => {
+  test('keeps its text and asks for a course', async () => {
     const data = {
       courses: [buildCourse({ code: 'SEO201' }), buildCourse({ code: 'WEB110' })],
       noteDraft: buildNoteDraft(),
@@ -104,7 +104,7 @@ describe('draft whose course was deleted', () => {
     expect(screen.getByLabelText('Summary')).toHaveDisplayValue('Static routes');
   });
 
-  it('can be saved to a new course when no course is left', async () => {
+  test('can be saved to a new course when no course is left', async () => {
     const { storage } = await renderApp({
       route: '/note/draft',
       data: { noteDraft: buildNoteDraft() },
@@ -115,7 +115,7 @@ describe('draft whose course was deleted', () => {
     expect(storage.readValue('notes')).toMatchObject([{ summary: 'Static routes' }]);
   });
 
-  it.each([
+  test.each([
     ['/note/draft', 'Note not found'],
     ['/note/new', 'New note'],
   ])(
@@ -133,7 +133,7 @@ describe('draft whose course was deleted', () => {
     },
   );
 
-  it('can be discarded when no course is left', async () => {
+  test('can be discarded when no course is left', async () => {
     const { storage, getPathname } = await renderApp({
       route: '/notes',
       data: { noteDraft: buildNoteDraft() },
@@ -152,27 +152,27 @@ describe('a second form while a draft exists', () => {
     return renderApp({ route: '/note/new', data: { courses, noteDraft } });
   }
 
-  it('leaves the draft unchanged on Back', async () => {
+  test('leaves the draft unchanged on Back', async () => {
     const { storage } = await openSecondForm();
     await pressButton('Back');
     expect(storage.readValue('noteDraft')).toEqual(noteDraft);
   });
 
-  it('opens the draft without a question when "Continue writing" is tapped twice', async () => {
+  test('opens the draft without a question when "Continue writing" is tapped twice', async () => {
     await openSecondForm();
     await pressButtonTwice('Continue writing');
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Routing');
     expect(screen.queryByText('Discard changes?')).not.toBeOnTheScreen();
   });
 
-  it('opens blank once the draft is discarded', async () => {
+  test('opens blank once the draft is discarded', async () => {
     const { storage } = await openSecondForm();
     await pressButton('Discard');
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
     expect(storage.readValue('noteDraft')).toBeNull();
   });
 
-  it('does not open when discarding the draft fails', async () => {
+  test('does not open when discarding the draft fails', async () => {
     const { storage } = await openSecondForm();
     storage.failNextWrite();
     await pressButton('Discard');

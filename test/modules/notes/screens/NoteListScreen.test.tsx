@@ -22,7 +22,7 @@ function listNoteNames() {
 }
 
 describe('list', () => {
-  it('shows the newest note first, with the year of a date in another year', async () => {
+  test('shows the newest note first, with the year of a date in another year', async () => {
     await openNotes();
     expect(listNoteNames()).toEqual([
       'Keyword research, SEO201, Mon, 9 Mar',
@@ -30,7 +30,7 @@ describe('list', () => {
     ]);
   });
 
-  it('mounts about one screen of rows for 2,000 notes', async () => {
+  test('mounts about one screen of rows for 2,000 notes', async () => {
     await openNotes({ notes: createRange(0, 2000).map(() => buildNote({ title: 'Routing' })) });
     expect(screen.getByText('2,000 notes')).toBeOnTheScreen();
     // The mocked viewport holds 14 rows, and the list mounts a few more beyond its edge.
@@ -39,14 +39,14 @@ describe('list', () => {
 });
 
 describe('course filter', () => {
-  it('lists only the notes of the chosen course', async () => {
+  test('lists only the notes of the chosen course', async () => {
     await openNotes();
     await pressControl('radio', 'SEO201');
     expect(listNoteNames()).toEqual(['Keyword research, SEO201, Mon, 9 Mar']);
     expect(screen.getByText('1 of 2 notes')).toBeOnTheScreen();
   });
 
-  it('preselects the chosen course in a new note', async () => {
+  test('preselects the chosen course in a new note', async () => {
     await openNotes();
     await pressControl('radio', 'SEO201');
     await pressButton('Add note');
@@ -55,7 +55,7 @@ describe('course filter', () => {
     });
   });
 
-  it('stays on All when a course that lost its last note gets a new one', async () => {
+  test('stays on All when a course that lost its last note gets a new one', async () => {
     await openNotes();
     await pressControl('radio', 'SEO201');
     await pressButton(/^Keyword research/);
@@ -70,14 +70,14 @@ describe('course filter', () => {
 });
 
 describe('search', () => {
-  it('highlights matches in the title and the preview', async () => {
+  test('highlights matches in the title and the preview', async () => {
     await openNotes();
     await fillField('Search notes', 'HOST subnet');
     expect(screen.getByText('Subnet')).toHaveStyle({ fontFamily: FONT_FAMILY.semiBold });
     expect(screen.getByText('host')).toHaveStyle({ fontFamily: FONT_FAMILY.semiBold });
   });
 
-  it('starts the two-line preview near the first match', async () => {
+  test('starts the two-line preview near the first match', async () => {
     await openNotes({
       notes: [buildNote({ summary: `${'Earlier text. '.repeat(50)}The gateway` })],
     });
@@ -85,13 +85,13 @@ describe('search', () => {
     expect(screen.getByText(/^….{0,24}gateway$/)).toHaveProp('numberOfLines', 2);
   });
 
-  it('finds the notes of an archived course', async () => {
+  test('finds the notes of an archived course', async () => {
     await openNotes({ courses: [buildCourse(), buildArchivedCourse({ code: 'SEO201' })] });
     await fillField('Search notes', 'keyword');
     expect(listNoteNames()).toEqual(['Keyword research, SEO201, Mon, 9 Mar']);
   });
 
-  it('offers to clear the query and the filter when nothing matches both', async () => {
+  test('offers to clear the query and the filter when nothing matches both', async () => {
     await openNotes();
     await pressControl('radio', 'SEO201');
     await fillField('Search notes', 'subnet');

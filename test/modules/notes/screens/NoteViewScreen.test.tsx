@@ -18,12 +18,12 @@ async function openNote(title: string) {
 }
 
 describe('reading a note', () => {
-  it('shows the summary as selectable text', async () => {
+  test('shows the summary as selectable text', async () => {
     await openNote('Cabling');
     expect(screen.getByText('Twisted pairs')).toHaveProp('selectable', true);
   });
 
-  it.each(['/note/unknown', '/note/unknown/edit', '/note/draft'])(
+  test.each(['/note/unknown', '/note/unknown/edit', '/note/draft'])(
     'shows "Note not found" at %s',
     async (route) => {
       await renderApp({ route, data: { courses, notes } });
@@ -33,7 +33,7 @@ describe('reading a note', () => {
 });
 
 describe('moving between the notes of a course', () => {
-  it.each([
+  test.each([
     ['Next note', 'Cabling', 'Routing'],
     ['Previous note', 'Routing', 'Cabling'],
   ])('"%s" skips other courses and stops at the end', async (name, startTitle, expectedTitle) => {
@@ -43,14 +43,14 @@ describe('moving between the notes of a course', () => {
     expect(screen.getByRole('button', { name })).toBeDisabled();
   });
 
-  it('returns to the list with one Back', async () => {
+  test('returns to the list with one Back', async () => {
     const { getPathname } = await openNote('Cabling');
     await pressButton('Next note');
     await pressButton('Back');
     expect(getPathname()).toBe('/notes');
   });
 
-  it('edits the note that is shown, and returns to it', async () => {
+  test('edits the note that is shown, and returns to it', async () => {
     await openNote('Cabling');
     await pressButton('Next note');
     await pressButton('Edit');
@@ -62,7 +62,7 @@ describe('moving between the notes of a course', () => {
 });
 
 describe('deleting a note', () => {
-  it('restores the note at the same index on Undo', async () => {
+  test('restores the note at the same index on Undo', async () => {
     const { storage } = await openNote('Keywords');
     await pressButton('Delete');
     expect(screen.getByText('2 notes')).toBeOnTheScreen();
@@ -70,7 +70,7 @@ describe('deleting a note', () => {
     expect(storage.readValue('notes')).toEqual(notes);
   });
 
-  it('keeps the note open when the write fails', async () => {
+  test('keeps the note open when the write fails', async () => {
     const { storage } = await openNote('Keywords');
     storage.failNextWrite();
     await pressButton('Delete');

@@ -31,25 +31,25 @@ function launchWithText(key: string, text: string) {
 }
 
 describe('corrupt data', () => {
-  it('says what goes and what stays', async () => {
+  test('says what goes and what stays', async () => {
     await launchWithText('notes', CORRUPT_TEXT);
     expect(screen.root).toHaveTextContent(
       /What goes.*Your notes, which cannot be read.*What stays.*1 course/,
     );
   });
 
-  it('follows the stored appearance', async () => {
+  test('follows the stored appearance', async () => {
     const { services } = await launchWithText('notes', CORRUPT_TEXT);
     expect(services.setNativeAppearance).toHaveBeenLastCalledWith('dark');
   });
 
-  it('opens with the readable records after "Reset data"', async () => {
+  test('opens with the readable records after "Reset data"', async () => {
     await launchWithText('notes', CORRUPT_TEXT);
     await pressButton('Reset data');
     await expectStoredCourse();
   });
 
-  it('keeps a backup after "Reset data"', async () => {
+  test('keeps a backup after "Reset data"', async () => {
     const { storage } = await launchWithText('notes', CORRUPT_TEXT);
     await pressButton('Reset data');
     expect(storage.get('backup.notes')).toBe(JSON.stringify([CORRUPT_TEXT]));
@@ -64,12 +64,12 @@ describe('a failed reset', () => {
     return storage;
   }
 
-  it('shows the save failure', async () => {
+  test('shows the save failure', async () => {
     await failReset();
     expect(screen.getByText(SAVE_FAILURE_MESSAGE)).toBeOnTheScreen();
   });
 
-  it('succeeds when it is repeated with working storage', async () => {
+  test('succeeds when it is repeated with working storage', async () => {
     const storage = await failReset();
     storage.allowWrites();
     await pressButton('Reset data');
@@ -78,12 +78,12 @@ describe('a failed reset', () => {
 });
 
 describe('data from a newer version', () => {
-  it('asks for an update', async () => {
+  test('asks for an update', async () => {
     await launchWithText('schemaVersion', '2');
     expectHeading('Update Syllamint');
   });
 
-  it('leaves the data untouched', async () => {
+  test('leaves the data untouched', async () => {
     const { storage } = await launchWithText('schemaVersion', '2');
     expect(storage.writtenKeys).toEqual([]);
   });
@@ -97,12 +97,12 @@ describe('storage that fails to open', () => {
     await renderApp({ services: { openStorage } });
   }
 
-  it('shows the failure screen', async () => {
+  test('shows the failure screen', async () => {
     await launchWithOneFailure();
     expectHeading('Could not open your data');
   });
 
-  it('opens after "Try again"', async () => {
+  test('opens after "Try again"', async () => {
     await launchWithOneFailure();
     await pressButton('Try again');
     await expectStoredCourse();
@@ -126,12 +126,12 @@ describe('a render error', () => {
     await pressButton('Exam date');
   }
 
-  it('shows the failure screen', async () => {
+  test('shows the failure screen', async () => {
     await causeRenderError();
     expectHeading('Something went wrong');
   });
 
-  it('opens with the stored records after "Try again"', async () => {
+  test('opens with the stored records after "Try again"', async () => {
     await causeRenderError();
     await pressButton('Try again');
     await expectStoredCourse();

@@ -25,7 +25,7 @@ async function listTextsRenderedDuring(durationMs: number) {
 }
 
 describe('controls', () => {
-  it('leaves out the time between pause and resume', async () => {
+  test('leaves out the time between pause and resume', async () => {
     await startTimer();
     await pressButton('Pause timer');
     await advanceClock(MS_PER_MINUTE);
@@ -34,7 +34,7 @@ describe('controls', () => {
     expect(screen.getByRole('timer')).toHaveTextContent('00:02');
   });
 
-  it('discards the timer only after confirmation', async () => {
+  test('discards the timer only after confirmation', async () => {
     const { storage } = await startTimer();
     await pressButton('Discard timer');
     expect(storage.readValue('timer')).not.toBeNull();
@@ -43,7 +43,7 @@ describe('controls', () => {
     expect(screen.getByText('No sessions this week')).toBeOnTheScreen();
   });
 
-  it('shows the toast and no timer when starting fails', async () => {
+  test('shows the toast and no timer when starting fails', async () => {
     const { storage } = await renderApp({ route: '/study' });
     storage.failAllWrites();
     await pressButton('Start timer');
@@ -51,7 +51,7 @@ describe('controls', () => {
     expect(screen.queryByRole('timer')).toBeNull();
   });
 
-  it('shows the running timer on the Dashboard', async () => {
+  test('shows the running timer on the Dashboard', async () => {
     await startTimer();
     await openTab('Dashboard');
     await advanceClock(MS_PER_SECOND);
@@ -61,19 +61,19 @@ describe('controls', () => {
 });
 
 describe('render counts', () => {
-  it('renders only the digits on a tick', async () => {
+  test('renders only the digits on a tick', async () => {
     await startTimer();
     expect(await listTextsRenderedDuring(MS_PER_SECOND)).toEqual(['00:02']);
   });
 
-  it('renders nothing while another tab is shown', async () => {
+  test('renders nothing while another tab is shown', async () => {
     await startTimer();
     await openTab('Notes');
     await advanceClock(MS_PER_SECOND);
     expect(await listTextsRenderedDuring(MS_PER_MINUTE)).toEqual([]);
   });
 
-  it('renders nothing and schedules no timeout in the background', async () => {
+  test('renders nothing and schedules no timeout in the background', async () => {
     await startTimer();
     await setAppState('background');
     expect(await listTextsRenderedDuring(5 * MS_PER_MINUTE)).toEqual([]);
@@ -82,7 +82,7 @@ describe('render counts', () => {
     expect(jest.getTimerCount()).toBe(0);
   });
 
-  it('updates the digits on return to the foreground', async () => {
+  test('updates the digits on return to the foreground', async () => {
     await startTimer();
     await setAppState('background');
     await advanceClock(5 * MS_PER_MINUTE);

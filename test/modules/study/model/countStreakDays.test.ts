@@ -2,7 +2,7 @@ import { countStreakDays } from '@/modules/study/model/countStreakDays';
 import { buildSession } from '@test/support/recordBuilders';
 
 describe('countStreakDays', () => {
-  it.each([
+  test.each([
     [0, 'there is no session', []],
     [0, 'the last session was two days ago', ['2028-02-28']],
     [1, 'today has two sessions', ['2028-03-01', '2028-03-01']],

@@ -5,7 +5,7 @@ import { buildTimer } from '@test/support/recordBuilders';
 const now = new Date('2026-03-10T12:00');
 
 describe('createTimerSession', () => {
-  it.each([
+  test.each([
     [0.5, 1, 'under_one_minute'],
     [1, 1, null],
     [40.75, 40, null],
@@ -19,13 +19,13 @@ describe('createTimerSession', () => {
     },
   );
 
-  it('uses startDate when it is in the past', () => {
+  test('uses startDate when it is in the past', () => {
     expect(createTimerSession(buildTimer({ startDate: '2026-03-09' }), now).input.date).toBe(
       '2026-03-09',
     );
   });
 
-  it('uses today when startDate is in the future', () => {
+  test('uses today when startDate is in the future', () => {
     expect(createTimerSession(buildTimer({ startDate: '2026-03-11' }), now).input.date).toBe(
       '2026-03-10',
     );

@@ -1,7 +1,7 @@
 import { parseHoursInput, parseMinutesInput } from '@/modules/study/model/durationInput';
 
 describe('parseHoursInput', () => {
-  it.each([
+  test.each([
     ['7.5', 450],
     ['7,5', 450],
     ['10 h', 600],
@@ -12,13 +12,13 @@ describe('parseHoursInput', () => {
     expect(parseHoursInput(text)).toBe(expected);
   });
 
-  it.each(['ten', '-1', '1e2', 'h', '30 min'])('returns NaN for %j', (text) => {
+  test.each(['ten', '-1', '1e2', 'h', '30 min'])('returns NaN for %j', (text) => {
     expect(parseHoursInput(text)).toBeNaN();
   });
 });
 
 describe('parseMinutesInput', () => {
-  it.each([
+  test.each([
     ['90', 90],
     ['45 min', 45],
     ['', 0],
@@ -26,7 +26,7 @@ describe('parseMinutesInput', () => {
     expect(parseMinutesInput(text)).toBe(expected);
   });
 
-  it.each(['1.5', '-5', '1 h'])('returns NaN for %j', (text) => {
+  test.each(['1.5', '-5', '1 h'])('returns NaN for %j', (text) => {
     expect(parseMinutesInput(text)).toBeNaN();
   });
 });

@@ -1,7 +1,7 @@
 import { formatElapsedTime } from '@/modules/study/model/formatElapsedTime';
 
 describe('formatElapsedTime', () => {
-  it.each([
+  test.each([
     [999, '00:00'],
     [258_000, '04:18'],
     [3_599_999, '59:59'],

@@ -1,7 +1,7 @@
 import { formatTargetStatus } from '@/modules/study/model/formatTargetStatus';
 
 describe('formatTargetStatus', () => {
-  it.each([
+  test.each([
     [0, 0, 'Set a weekly target'],
     [599, 600, '1 min remaining'],
     [600, 600, 'Target reached'],

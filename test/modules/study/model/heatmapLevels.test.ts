@@ -1,7 +1,7 @@
 import { getHeatmapLevel } from '@/modules/study/model/heatmapLevels';
 
 describe('getHeatmapLevel', () => {
-  it.each([
+  test.each([
     [0, 'None'],
     [1, 'Under 1 h'],
     [59, 'Under 1 h'],

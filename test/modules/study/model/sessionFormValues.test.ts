@@ -11,7 +11,7 @@ const TODAY = '2026-03-10';
 const fields = { date: TODAY, courseId: null, note: 'Past papers' };
 
 describe('getDefaultSessionDate', () => {
-  it.each([
+  test.each([
     ['2026-03-02', '2026-03-08', '2026-03-08'],
     ['2026-03-09', '2026-03-15', TODAY],
     ['2026-03-16', '2026-03-22', TODAY],
@@ -21,7 +21,7 @@ describe('getDefaultSessionDate', () => {
 });
 
 describe('toDurationText', () => {
-  it.each([
+  test.each([
     [45, '', '45'],
     [120, '2', ''],
   ])('leaves the zero part of %i minutes blank', (totalMinutes, hours, minutes) => {
@@ -30,13 +30,13 @@ describe('toDurationText', () => {
 });
 
 describe('parseDurationText', () => {
-  it('adds decimal hours and minutes over 59', () => {
+  test('adds decimal hours and minutes over 59', () => {
     expect(parseDurationText({ hours: '1.5', minutes: '90' })).toBe(180);
   });
 });
 
 describe('toSessionFormValues', () => {
-  it('splits minutes into two fields', () => {
+  test('splits minutes into two fields', () => {
     expect(toSessionFormValues({ ...fields, minutes: 90 })).toEqual({
       ...fields,
       hours: '1',
@@ -46,7 +46,7 @@ describe('toSessionFormValues', () => {
 });
 
 describe('toSessionInput', () => {
-  it('joins the two duration fields', () => {
+  test('joins the two duration fields', () => {
     expect(toSessionInput({ ...fields, hours: '1', minutes: '30' })).toEqual({
       ...fields,
       minutes: 90,
@@ -57,7 +57,7 @@ describe('toSessionInput', () => {
 describe('validateSessionForm', () => {
   const context = { courses: [], sessions: [], today: TODAY };
 
-  it.each([
+  test.each([
     ['1', '30', {}],
     ['', '', { minutes: 'Enter at least 1 minute' }],
     ['one', '30', { hours: 'Enter a number, like 1 or 1.5' }],

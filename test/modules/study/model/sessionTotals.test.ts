@@ -9,7 +9,7 @@ import { buildSession } from '@test/support/recordBuilders';
 const week = { start: '2026-03-09', end: '2026-03-15' };
 
 describe('filterSessions', () => {
-  it('includes both ends of the range', () => {
+  test('includes both ends of the range', () => {
     const sessions = ['2026-03-08', week.start, week.end, '2026-03-16'].map((date) =>
       buildSession({ date }),
     );
@@ -18,7 +18,7 @@ describe('filterSessions', () => {
 });
 
 describe('listWeekSessions', () => {
-  it('orders by date, then createdAt, newest first', () => {
+  test('orders by date, then createdAt, newest first', () => {
     const oldest = buildSession({ date: '2026-03-09', createdAt: '2026-03-12T08:00:00.000Z' });
     const middle = buildSession({ date: '2026-03-10', createdAt: '2026-03-10T08:00:00.000Z' });
     const newest = buildSession({ date: '2026-03-10', createdAt: '2026-03-10T09:00:00.000Z' });
@@ -27,7 +27,7 @@ describe('listWeekSessions', () => {
 });
 
 describe('sumMinutesByCourse', () => {
-  it('returns one total per course, largest first', () => {
+  test('returns one total per course, largest first', () => {
     const sessions = [
       buildSession({ minutes: 50 }),
       buildSession({ minutes: 30, courseId: 'net101' }),
@@ -41,7 +41,7 @@ describe('sumMinutesByCourse', () => {
 });
 
 describe('sumMinutesByDay', () => {
-  it('returns a total for each day from Monday to Sunday', () => {
+  test('returns a total for each day from Monday to Sunday', () => {
     const sessions = [week.start, week.start, week.end].map((date) =>
       buildSession({ date, minutes: 30 }),
     );

@@ -16,28 +16,28 @@ async function openForm(course = buildCourse()) {
 }
 
 describe('editing a session', () => {
-  it('does not count the session against its own 24 h limit', async () => {
+  test('does not count the session against its own 24 h limit', async () => {
     const { storage } = await openForm();
     await fillField('Hours', '24');
     await pressButton('Save');
     expect(storage.readValue('sessions')).toEqual([{ ...session, minutes: 1440 }]);
   });
 
-  it('changes an archived course to General', async () => {
+  test('changes an archived course to General', async () => {
     const { storage } = await openForm(buildArchivedCourse());
     await selectCourse('General');
     await pressButton('Save');
     expect(storage.readValue('sessions')).toEqual([{ ...session, courseId: null }]);
   });
 
-  it('shows "Session not found" for an unknown sessionId', async () => {
+  test('shows "Session not found" for an unknown sessionId', async () => {
     await renderApp({ route: '/session/unknown' });
     expect(screen.getByRole('heading', { name: 'Session not found' })).toBeOnTheScreen();
   });
 });
 
 describe('deleting a session', () => {
-  it('restores the same session on Undo', async () => {
+  test('restores the same session on Undo', async () => {
     const { storage } = await openForm();
     await pressButton('Delete');
     expect(screen.getByText('No sessions this week')).toBeOnTheScreen();
@@ -45,7 +45,7 @@ describe('deleting a session', () => {
     expect(storage.readValue('sessions')).toEqual([session]);
   });
 
-  it('says why Undo fails once the day is full', async () => {
+  test('says why Undo fails once the day is full', async () => {
     const { storage } = await openForm();
     await pressButton('Delete');
     await pressButton('Add session');

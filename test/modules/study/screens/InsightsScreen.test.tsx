@@ -15,7 +15,7 @@ const sessions = [
 ];
 
 describe('insights', () => {
-  it('opens from Study with the streak, the average and the weeks on target', async () => {
+  test('opens from Study with the streak, the average and the weeks on target', async () => {
     const data = { courses: [buildCourse()], sessions, settings: buildSettings(120) };
     await renderApp({ route: '/study', data });
     await pressButton('Insights');
@@ -24,14 +24,14 @@ describe('insights', () => {
     expect(screen.getByRole('summary', { name: 'Targets met, 1 of 2' })).toBeOnTheScreen();
   });
 
-  it('has a heatmap of 12 weeks with a legend', async () => {
+  test('has a heatmap of 12 weeks with a legend', async () => {
     await renderApp({ route: '/insights', data: { courses: [buildCourse()], sessions } });
     expect(screen.getAllByRole('img', { name: /–/ })).toHaveLength(12);
     expect(screen.getByRole('img', { name: '2–8 Mar, 3 h' })).toBeOnTheScreen();
     expect(screen.getByText('Under 1 h')).toBeOnTheScreen();
   });
 
-  it('shows the time by course, archived courses included', async () => {
+  test('shows the time by course, archived courses included', async () => {
     await renderApp({ route: '/insights', data: { courses: [buildArchivedCourse()], sessions } });
     expect(screen.getByRole('img', { name: 'NET101, 3 h' })).toBeOnTheScreen();
     expect(screen.getByRole('img', { name: 'General, 1 h' })).toBeOnTheScreen();

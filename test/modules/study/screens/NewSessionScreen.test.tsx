@@ -19,7 +19,7 @@ async function openForm(options: Parameters<typeof renderApp>[0] = {}) {
 }
 
 describe('saving a session', () => {
-  it('replaces both duration fields with a one-tap duration', async () => {
+  test('replaces both duration fields with a one-tap duration', async () => {
     const { storage } = await openForm();
     await fillField('Hours', '3');
     await pressControl('radio', '25 min');
@@ -29,7 +29,7 @@ describe('saving a session', () => {
     ]);
   });
 
-  it('saves and closes once when Save is tapped twice', async () => {
+  test('saves and closes once when Save is tapped twice', async () => {
     const { storage, getPathname } = await openForm({ route: '/insights' });
     await pressControl('radio', '1 h');
     await pressButtonTwice('Save');
@@ -37,14 +37,14 @@ describe('saving a session', () => {
     expect(getPathname()).toBe('/insights');
   });
 
-  it('rejects a blank duration', async () => {
+  test('rejects a blank duration', async () => {
     const { storage } = await openForm();
     await pressButton('Save');
     expect(screen.getByRole('alert', { name: 'Enter at least 1 minute' })).toBeOnTheScreen();
     expect(storage.writtenKeys).toEqual([]);
   });
 
-  it('keeps the input and shows the toast when the write fails', async () => {
+  test('keeps the input and shows the toast when the write fails', async () => {
     const { storage } = await openForm();
     await fillField('Minutes', '50');
     storage.failNextWrite();
@@ -53,7 +53,7 @@ describe('saving a session', () => {
     expect(screen.getByLabelText('Minutes')).toHaveDisplayValue('50');
   });
 
-  it('offers General and the active courses', async () => {
+  test('offers General and the active courses', async () => {
     await openForm({ data: { courses: [buildCourse(), buildArchivedCourse({ code: 'OLD100' })] } });
     await pressButton('Course');
     expect(listControlNames('radio', /, /)).toEqual([
@@ -62,7 +62,7 @@ describe('saving a session', () => {
     ]);
   });
 
-  it('asks before the system Back discards an edited form', async () => {
+  test('asks before the system Back discards an edited form', async () => {
     const { getPathname } = await openForm();
     await fillField('Note', 'Past papers');
     await act(async () => router.back());
@@ -72,7 +72,7 @@ describe('saving a session', () => {
 });
 
 describe('session date', () => {
-  it('defaults to Sunday when a past week is shown', async () => {
+  test('defaults to Sunday when a past week is shown', async () => {
     await renderApp({ route: '/study' });
     await pressButton('Previous week');
     await pressButton('Add session');
@@ -81,7 +81,7 @@ describe('session date', () => {
     });
   });
 
-  it('selects the week that Study shows after Save', async () => {
+  test('selects the week that Study shows after Save', async () => {
     await openForm();
     await pickValue('Date', '2026-02-18');
     await pressControl('radio', '45 min');
@@ -90,14 +90,14 @@ describe('session date', () => {
     expect(screen.getByRole('img', { name: 'Wednesday, 45 min' })).toBeOnTheScreen();
   });
 
-  it('is limited to today in the picker', async () => {
+  test('is limited to today in the picker', async () => {
     const DateTimePicker = jest.fn((_props: unknown) => null);
     await openForm({ services: { DateTimePicker } });
     await pressButton('Date');
     expect(DateTimePicker.mock.lastCall?.[0]).toMatchObject({ maximumDate: '2026-03-10' });
   });
 
-  it('is rejected in the future', async () => {
+  test('is rejected in the future', async () => {
     const { storage } = await openForm();
     await pickValue('Date', '2026-03-11');
     await pressControl('radio', '2 h');
@@ -106,7 +106,7 @@ describe('session date', () => {
     expect(storage.writtenKeys).toEqual([]);
   });
 
-  it('clears the 24 h error when it changes to a free day', async () => {
+  test('clears the 24 h error when it changes to a free day', async () => {
     await openForm({ data: { sessions: [buildSession({ minutes: 1440 })] } });
     await pressControl('radio', '1 h');
     await pressButton('Save');

@@ -19,13 +19,13 @@ describe('week', () => {
   ];
   const data = { sessions, settings: buildSettings(600) };
 
-  it('shows the remaining time and the sessions of the current week', async () => {
+  test('shows the remaining time and the sessions of the current week', async () => {
     await openStudy(data);
     expect(screen.getByText('8 h 30 min remaining')).toBeOnTheScreen();
     expect(listControlNames('button', /^General/)).toEqual(['General, Mon · Flashcards']);
   });
 
-  it('names each day bar by its day and duration', async () => {
+  test('names each day bar by its day and duration', async () => {
     await openStudy(data);
     const bars = screen.getAllByRole('img', { name: /day, / });
     expect(bars.map((bar) => bar.props['aria-label'])).toEqual([
@@ -39,7 +39,7 @@ describe('week', () => {
     ]);
   });
 
-  it('stacks a day bar by course color', async () => {
+  test('stacks a day bar by course color', async () => {
     await openStudy({
       courses: [buildCourse()],
       sessions: [buildSession({ minutes: 30 }), buildSession({ minutes: 90, courseId: 'net101' })],
@@ -55,21 +55,21 @@ describe('week', () => {
     expect(segmentStyles[0].backgroundColor).not.toBe(segmentStyles[1].backgroundColor);
   });
 
-  it('applies the target to the previous week, up to 100%', async () => {
+  test('applies the target to the previous week, up to 100%', async () => {
     await openStudy(data);
     await pressButton('Previous week');
     expect(screen.getByText('+2 h over target')).toBeOnTheScreen();
     expect(screen.getByText('100%')).toBeOnTheScreen();
   });
 
-  it('moves to the next week and back to this week', async () => {
+  test('moves to the next week and back to this week', async () => {
     await openStudy();
     await pressButton('Next week');
     await pressButton('16–22 Mar, Back to this week');
     expect(screen.getByRole('heading', { name: 'This week · 9–15 Mar' })).toBeOnTheScreen();
   });
 
-  it.each(['active', 'background'] as const)(
+  test.each(['active', 'background'] as const)(
     'changes when Sunday ends in app state %s',
     async (status) => {
       setTimeZone('America/Los_Angeles');
@@ -93,26 +93,26 @@ describe('target', () => {
     return app;
   }
 
-  it('accepts a decimal comma', async () => {
+  test('accepts a decimal comma', async () => {
     const { storage } = await enterTarget('7,5');
     await pressButton('Save');
     expect(storage.readValue('settings').weeklyTargetMinutes).toBe(450);
   });
 
-  it('is cleared by 0', async () => {
+  test('is cleared by 0', async () => {
     await enterTarget('0');
     await pressButton('Save');
     expect(screen.getByText('Set a weekly target')).toBeOnTheScreen();
   });
 
-  it('rejects more than 168 hours', async () => {
+  test('rejects more than 168 hours', async () => {
     const { storage } = await enterTarget('169');
     await pressButton('Save');
     expect(screen.getByRole('alert', { name: /^Enter hours from 0 to 168/ })).toBeOnTheScreen();
     expect(storage.writtenKeys).toEqual([]);
   });
 
-  it('keeps the input and shows the toast when the write fails', async () => {
+  test('keeps the input and shows the toast when the write fails', async () => {
     const { storage } = await enterTarget('12');
     storage.failNextWrite();
     await pressButton('Save');

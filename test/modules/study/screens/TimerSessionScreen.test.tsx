@@ -25,7 +25,7 @@ async function saveTimerSession() {
 }
 
 describe('measured time', () => {
-  it('includes the time while the app was killed', async () => {
+  test('includes the time while the app was killed', async () => {
     const { storage } = await startTimer();
     await relaunchApp(storage, { route: '/study', now: '2026-03-10T10:40' });
     await saveTimerSession();
@@ -33,7 +33,7 @@ describe('measured time', () => {
     expect(storage.readValue('timer')).toBeNull();
   });
 
-  it('counts for the start date across midnight in the background', async () => {
+  test('counts for the start date across midnight in the background', async () => {
     setTimeZone('Asia/Kathmandu');
     const { storage } = await startTimer('2026-03-10T23:40');
     await setAppState('background');
@@ -43,7 +43,7 @@ describe('measured time', () => {
     expect(storage.readValue('sessions')).toMatchObject([{ date: '2026-03-10', minutes: 50 }]);
   });
 
-  it('becomes 1 min, with a notice, when it is under a minute', async () => {
+  test('becomes 1 min, with a notice, when it is under a minute', async () => {
     await startTimer();
     await advanceClock(20_000);
     await pressButton('Finish');
@@ -51,7 +51,7 @@ describe('measured time', () => {
     expect(screen.getByLabelText('Minutes')).toHaveDisplayValue('1');
   });
 
-  it('has a notice and can be corrected when it is over 24 h', async () => {
+  test('has a notice and can be corrected when it is over 24 h', async () => {
     const { storage } = await startTimer();
     await relaunchApp(storage, { route: '/study', now: '2026-03-13T08:00' });
     await pressButton('Finish');
@@ -61,7 +61,7 @@ describe('measured time', () => {
     expect(storage.readValue('sessions')).toMatchObject([{ date: '2026-03-10', minutes: 120 }]);
   });
 
-  it('gives a valid session after the clock is set back a day', async () => {
+  test('gives a valid session after the clock is set back a day', async () => {
     const { storage } = await startTimer();
     await relaunchApp(storage, { route: '/study', now: '2026-03-09T10:00' });
     expect(screen.getByRole('timer')).toHaveTextContent('00:00');
@@ -73,14 +73,14 @@ describe('measured time', () => {
 describe('finishing', () => {
   const timer = buildTimer();
 
-  it('logs the session as General when the course was deleted', async () => {
+  test('logs the session as General when the course was deleted', async () => {
     const data = { timer: buildTimer({ courseId: 'deleted' }) };
     const { storage } = await renderApp({ route: '/study', data });
     await saveTimerSession();
     expect(storage.readValue('sessions')).toMatchObject([{ minutes: 25, courseId: null }]);
   });
 
-  it('keeps the timer, paused, after Cancel', async () => {
+  test('keeps the timer, paused, after Cancel', async () => {
     await startTimer();
     await advanceClock(5000);
     await pressButton('Finish');
@@ -90,7 +90,7 @@ describe('finishing', () => {
     expect(screen.getByRole('button', { name: 'Resume timer' })).toBeOnTheScreen();
   });
 
-  it('keeps the timer when the day is full', async () => {
+  test('keeps the timer when the day is full', async () => {
     const sessions = [buildSession({ minutes: 1440 })];
     const { storage } = await renderApp({ route: '/study', data: { timer, sessions } });
     await saveTimerSession();
@@ -98,7 +98,7 @@ describe('finishing', () => {
     expect(storage.readValue('timer')).toEqual(timer);
   });
 
-  it('keeps the timer when the write fails', async () => {
+  test('keeps the timer when the write fails', async () => {
     const { storage } = await renderApp({ route: '/session/timer', data: { timer } });
     storage.failNextWrite();
     await pressButton('Save');
@@ -106,7 +106,7 @@ describe('finishing', () => {
     expect(storage.readValue('timer')).toEqual(timer);
   });
 
-  it('does not offer the timer again after a kill just after Save', async () => {
+  test('does not offer the timer again after a kill just after Save', async () => {
     const { storage } = await renderApp({ route: '/session/timer', data: { timer } });
     storage.failAllWrites(1);
     await pressButton('Save');

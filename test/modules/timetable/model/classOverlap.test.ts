@@ -8,7 +8,7 @@ import { buildCourse, buildSlot } from '@test/support/recordBuilders';
 const existingClass = buildClass('09:00', '10:00');
 
 describe('findOverlappingClasses', () => {
-  it.each([
+  test.each([
     ['08:00', '09:01'],
     ['09:59', '11:00'],
     ['09:15', '09:45'],
@@ -19,7 +19,7 @@ describe('findOverlappingClasses', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['ends at its start', buildSlot({ startTime: '08:00', endTime: '09:00' })],
     ['starts at its end', buildSlot({ startTime: '10:00', endTime: '11:00' })],
     ['is on another day', buildSlot({ day: 3 })],
@@ -31,14 +31,14 @@ describe('findOverlappingClasses', () => {
 });
 
 describe('formatOverlapWarning', () => {
-  it('names each course once', () => {
+  test('names each course once', () => {
     const otherClass = { ...existingClass, course: buildCourse({ code: 'SEO201' }) };
     expect(formatOverlapWarning([existingClass, otherClass, existingClass])).toBe(
       'Overlaps with NET101, SEO201',
     );
   });
 
-  it('returns undefined for no classes', () => {
+  test('returns undefined for no classes', () => {
     expect(formatOverlapWarning([])).toBeUndefined();
   });
 });

@@ -7,21 +7,21 @@ function listBlocks(classes: ScheduledClass[]) {
 }
 
 describe('createGridLayout', () => {
-  it('adds only the weekend days that have classes', () => {
+  test('adds only the weekend days that have classes', () => {
     const { days } = createGridLayout([buildClass('09:00', '10:00', { day: 7 })]);
     expect(days.map(({ day }) => day)).toEqual([1, 2, 3, 4, 5, 7]);
   });
 
-  it('covers 08:00 to 17:00 without classes', () => {
+  test('covers 08:00 to 17:00 without classes', () => {
     expect(createGridLayout([]).hourRange).toEqual({ startHour: 8, endHour: 17 });
   });
 
-  it('extends the hours to the earliest and the latest class', () => {
+  test('extends the hours to the earliest and the latest class', () => {
     const classes = [buildClass('06:30', '07:00'), buildClass('23:00', '23:59')];
     expect(createGridLayout(classes).hourRange).toEqual({ startHour: 6, endHour: 24 });
   });
 
-  it('reuses a column once its class has ended', () => {
+  test('reuses a column once its class has ended', () => {
     const classes = [
       buildClass('09:00', '10:00'),
       buildClass('09:00', '12:00'),
@@ -34,7 +34,7 @@ describe('createGridLayout', () => {
     ]);
   });
 
-  it('gives the full width to a class that starts as an overlap ends', () => {
+  test('gives the full width to a class that starts as an overlap ends', () => {
     const classes = [
       buildClass('09:00', '10:00'),
       buildClass('09:00', '10:00'),
@@ -43,12 +43,12 @@ describe('createGridLayout', () => {
     expect(listBlocks(classes).map((block) => block.columnCount)).toEqual([2, 2, 1]);
   });
 
-  it('keeps the minimum block of a short class from covering the next class', () => {
+  test('keeps the minimum block of a short class from covering the next class', () => {
     const classes = [buildClass('09:00', '09:05'), buildClass('09:05', '10:00')];
     expect(listBlocks(classes).map((block) => block.columnIndex)).toEqual([0, 1]);
   });
 
-  it('keeps the minimum block inside the day', () => {
+  test('keeps the minimum block inside the day', () => {
     expect(listBlocks([buildClass('23:58', '23:59')])).toMatchObject([
       { startMinute: 1425, endMinute: 1440 },
     ]);
@@ -56,7 +56,7 @@ describe('createGridLayout', () => {
 });
 
 describe('listHours', () => {
-  it('excludes endHour', () => {
+  test('excludes endHour', () => {
     expect(listHours({ startHour: 8, endHour: 11 })).toEqual([8, 9, 10]);
   });
 });

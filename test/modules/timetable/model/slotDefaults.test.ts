@@ -6,7 +6,7 @@ import {
 import { buildSlot } from '@test/support/recordBuilders';
 
 describe('getDefaultEndTime', () => {
-  it.each([
+  test.each([
     ['09:15', '10:15'],
     ['23:00', '23:59'],
   ])('ends a class from %s at %s', (startTime, expected) => {
@@ -15,15 +15,15 @@ describe('getDefaultEndTime', () => {
 });
 
 describe('shiftEndTime', () => {
-  it('keeps the duration', () => {
+  test('keeps the duration', () => {
     expect(shiftEndTime({ startTime: '09:00', endTime: '09:45' }, '08:07')).toBe('08:52');
   });
 
-  it('stops before midnight', () => {
+  test('stops before midnight', () => {
     expect(shiftEndTime({ startTime: '09:00', endTime: '11:00' }, '23:00')).toBe('23:59');
   });
 
-  it('keeps endTime of an invalid range', () => {
+  test('keeps endTime of an invalid range', () => {
     expect(shiftEndTime({ startTime: '10:00', endTime: '09:00' }, '08:00')).toBe('09:00');
   });
 });
@@ -36,11 +36,11 @@ describe('findLastRoom', () => {
     buildSlot({ room: 'C3', courseId: 'seo201' }),
   ];
 
-  it('returns the last non-empty room of the course', () => {
+  test('returns the last non-empty room of the course', () => {
     expect(findLastRoom(slots, 'net101')).toBe('B2');
   });
 
-  it('returns an empty string for a course without slots', () => {
+  test('returns an empty string for a course without slots', () => {
     expect(findLastRoom(slots, 'web110')).toBe('');
   });
 });

@@ -23,7 +23,7 @@ async function openForm() {
 }
 
 describe('editing a class', () => {
-  it('moves the class to the chosen day', async () => {
+  test('moves the class to the chosen day', async () => {
     await openForm();
     await pressControl('radio', 'Wednesday');
     await pressButton('Save');
@@ -32,13 +32,13 @@ describe('editing a class', () => {
     ]);
   });
 
-  it('does not warn that the class overlaps itself', async () => {
+  test('does not warn that the class overlaps itself', async () => {
     await openForm();
     await pickValue('Start time', '09:30');
     expect(screen.queryByText(/Overlaps/)).toBeNull();
   });
 
-  it('shows a way back for an unknown slotId', async () => {
+  test('shows a way back for an unknown slotId', async () => {
     const { getPathname } = await renderApp({ route: '/slot/unknown' });
     expect(screen.getByRole('heading', { name: 'Class not found' })).toBeOnTheScreen();
     await pressButton('Go back');
@@ -54,18 +54,18 @@ describe('a class of an archived course', () => {
     await pressButton(/^Tuesday 09:00–10:30/);
   }
 
-  it('has no overlap warning', async () => {
+  test('has no overlap warning', async () => {
     await openArchivedClass();
     expect(screen.queryByText(/Overlaps/)).not.toBeOnTheScreen();
   });
 
-  it('has the overlap warning once it is given an active course', async () => {
+  test('has the overlap warning once it is given an active course', async () => {
     await openArchivedClass();
     await selectCourse('NET101');
     expect(screen.getByText('Overlaps with NET101')).toBeOnTheScreen();
   });
 
-  it('keeps its course in the picker', async () => {
+  test('keeps its course in the picker', async () => {
     await openArchivedClass();
     await pressButton('Course');
     expect(screen.getByRole('radio', { name: /^OLD100/ })).toBeChecked();
@@ -73,7 +73,7 @@ describe('a class of an archived course', () => {
 });
 
 describe('deleting a class', () => {
-  it('closes an edited form without a question', async () => {
+  test('closes an edited form without a question', async () => {
     const { storage, getPathname } = await openForm();
     await fillField('Room', 'B12');
     await pressButton('Delete');
@@ -81,7 +81,7 @@ describe('deleting a class', () => {
     expect(getPathname()).toBe('/timetable');
   });
 
-  it('restores the same slot on Undo', async () => {
+  test('restores the same slot on Undo', async () => {
     const { storage } = await openForm();
     await pressButton('Delete');
     await pressButton('Undo');
@@ -89,7 +89,7 @@ describe('deleting a class', () => {
     expect(screen.getByRole('button', { name: /Tuesday 09:00–10:30/ })).toBeOnTheScreen();
   });
 
-  it('keeps the form open when the write fails', async () => {
+  test('keeps the form open when the write fails', async () => {
     const { storage } = await openForm();
     storage.failNextWrite();
     await pressButton('Delete');

@@ -22,7 +22,7 @@ async function openForm(data: Partial<StoredData> = {}) {
 }
 
 describe('saving a class', () => {
-  it('saves one slot per day in one write', async () => {
+  test('saves one slot per day in one write', async () => {
     const { storage } = await openForm();
     await pressControl('checkbox', 'Friday');
     await pressControl('checkbox', 'Monday');
@@ -34,7 +34,7 @@ describe('saving a class', () => {
     expect(storage.writtenKeys).toEqual(['slots']);
   });
 
-  it('saves exactly the entered times, room and type', async () => {
+  test('saves exactly the entered times, room and type', async () => {
     const { storage } = await openForm();
     await pressControl('checkbox', 'Monday');
     await pickValue('Start time', '08:07');
@@ -47,7 +47,7 @@ describe('saving a class', () => {
     ]);
   });
 
-  it('saves and closes once when Save is tapped twice', async () => {
+  test('saves and closes once when Save is tapped twice', async () => {
     const { storage, getPathname } = await renderApp({
       route: '/course/net101',
       data: { courses },
@@ -59,7 +59,7 @@ describe('saving a class', () => {
     expect(getPathname()).toBe('/course/net101');
   });
 
-  it('shows a message for each invalid field and saves nothing', async () => {
+  test('shows a message for each invalid field and saves nothing', async () => {
     const { storage } = await openForm({ courses });
     await fillField('Room', 'x'.repeat(51));
     await pressButton('Save');
@@ -69,7 +69,7 @@ describe('saving a class', () => {
     expect(storage.writtenKeys).toEqual([]);
   });
 
-  it('keeps the input and shows the toast when the write fails', async () => {
+  test('keeps the input and shows the toast when the write fails', async () => {
     const { storage } = await openForm();
     await pressControl('checkbox', 'Monday');
     await fillField('Room', 'B12');
@@ -83,7 +83,7 @@ describe('saving a class', () => {
 describe('suggested values', () => {
   const slots = [buildSlot({ room: 'Lab 2' }), buildSlot({ courseId: 'seo201', room: 'Hall A' })];
 
-  it('keeps the duration when the start time changes', async () => {
+  test('keeps the duration when the start time changes', async () => {
     await openForm();
     await pickValue('End time', '10:30');
     await pickValue('Start time', '14:00');
@@ -92,7 +92,7 @@ describe('suggested values', () => {
     });
   });
 
-  it('restores the duration after the end time was clamped to 23:59', async () => {
+  test('restores the duration after the end time was clamped to 23:59', async () => {
     await openForm();
     await pickValue('Start time', '23:30');
     await pickValue('Start time', '11:30');
@@ -101,7 +101,7 @@ describe('suggested values', () => {
     });
   });
 
-  it('replaces a suggested room when another course is chosen', async () => {
+  test('replaces a suggested room when another course is chosen', async () => {
     await openForm({ courses, slots });
     await selectCourse('NET101');
     expect(screen.getByLabelText('Room')).toHaveDisplayValue('Lab 2');
@@ -109,14 +109,14 @@ describe('suggested values', () => {
     expect(screen.getByLabelText('Room')).toHaveDisplayValue('Hall A');
   });
 
-  it('keeps a typed room when a course is chosen', async () => {
+  test('keeps a typed room when a course is chosen', async () => {
     await openForm({ courses, slots });
     await fillField('Room', 'B12');
     await selectCourse('SEO201');
     expect(screen.getByLabelText('Room')).toHaveDisplayValue('B12');
   });
 
-  it('starts with the course and its room when opened from Course Detail', async () => {
+  test('starts with the course and its room when opened from Course Detail', async () => {
     await renderApp({ route: '/course/seo201', data: { courses, slots } });
     await pressButton('Add class');
     expect(screen.getByRole('button', { name: 'Course' })).toHaveAccessibilityValue({
@@ -127,7 +127,7 @@ describe('suggested values', () => {
 });
 
 describe('overlap warning', () => {
-  it('names the overlapping courses of every chosen day', async () => {
+  test('names the overlapping courses of every chosen day', async () => {
     await openForm({
       courses,
       slots: [buildSlot({ day: 1 }), buildSlot({ courseId: 'seo201', day: 3 })],
@@ -144,13 +144,13 @@ describe('an archived course', () => {
     slots: [buildSlot({ courseId: 'old100', day: 2 })],
   };
 
-  it('is not in the course picker', async () => {
+  test('is not in the course picker', async () => {
     await openForm(data);
     await pressButton('Course');
     expect(listControlNames('radio', /Networking/)).toEqual(['NET101, Networking']);
   });
 
-  it('causes no overlap warning', async () => {
+  test('causes no overlap warning', async () => {
     await openForm(data);
     await pressControl('checkbox', 'Tuesday');
     expect(screen.queryByText(/Overlaps/)).toBeNull();
@@ -158,13 +158,13 @@ describe('an archived course', () => {
 });
 
 describe('Cancel', () => {
-  it('closes an unchanged form without a question', async () => {
+  test('closes an unchanged form without a question', async () => {
     const { getPathname } = await openForm({ slots: [buildSlot()] });
     await pressButton('Cancel');
     expect(getPathname()).toBe('/timetable');
   });
 
-  it('asks before discarding a chosen day', async () => {
+  test('asks before discarding a chosen day', async () => {
     const { getPathname } = await openForm();
     await pressControl('checkbox', 'Monday');
     await pressButton('Cancel');
@@ -174,7 +174,7 @@ describe('Cancel', () => {
 });
 
 describe('without courses', () => {
-  it('offers to add a course, and shows the form on return', async () => {
+  test('offers to add a course, and shows the form on return', async () => {
     await openForm({ courses: [] });
     await pressButton('Add course');
     await fillField('Course code', 'WEB110');

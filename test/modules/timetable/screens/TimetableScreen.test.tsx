@@ -37,7 +37,7 @@ function openGrid(slots: TimetableSlot[]) {
 }
 
 describe('list', () => {
-  it('has a section for each day, with "No classes" in the empty ones', async () => {
+  test('has a section for each day, with "No classes" in the empty ones', async () => {
     await openTimetable([buildSlot()]);
     const headings = screen.getAllByRole('heading', { name: /day$/ });
     expect(headings.map((heading) => heading.props.children).join(' ')).toBe(
@@ -46,7 +46,7 @@ describe('list', () => {
     expect(screen.getAllByText('No classes')).toHaveLength(6);
   });
 
-  it('warns on both overlapping classes', async () => {
+  test('warns on both overlapping classes', async () => {
     await openTimetable([buildSlot(), buildSlot({ courseId: 'seo201' })]);
     expect(screen.getByRole('button', { name: /^NET101/ })).toHaveTextContent(
       /Overlaps with SEO201/,
@@ -56,20 +56,20 @@ describe('list', () => {
     );
   });
 
-  it('has neither a row nor a warning for an archived course', async () => {
+  test('has neither a row nor a warning for an archived course', async () => {
     await openTimetable([buildSlot(), buildSlot({ courseId: 'old100' })]);
     expect(screen.getByText('1 class a week')).toBeOnTheScreen();
     expect(screen.queryByText(/OLD100/)).toBeNull();
   });
 
-  it('uses the 12-hour time format', async () => {
+  test('uses the 12-hour time format', async () => {
     await openTimetable([buildSlot({ startTime: '14:00', endTime: '15:00' })], {
       timeFormat: '12h',
     });
     expect(screen.getByText('2:00 PM')).toBeOnTheScreen();
   });
 
-  it('keeps the day and time of a class after the time zone changes', async () => {
+  test('keeps the day and time of a class after the time zone changes', async () => {
     setTimeZone('America/Los_Angeles');
     const { storage } = await openTimetable([buildSlot()]);
     await pressButton(/^NET101/);
@@ -82,7 +82,7 @@ describe('list', () => {
 });
 
 describe('week grid', () => {
-  it('stays selected after a relaunch', async () => {
+  test('stays selected after a relaunch', async () => {
     const { storage } = await openTimetable([]);
     await pressControl('radio', 'Week');
     await relaunchApp(storage, { route: '/timetable' });
@@ -90,7 +90,7 @@ describe('week grid', () => {
     expect(screen.getByText('Tap an empty hour to add a class.')).toBeOnTheScreen();
   });
 
-  it('positions and sizes a block by its time', async () => {
+  test('positions and sizes a block by its time', async () => {
     await openGrid([buildSlot({ startTime: '09:00', endTime: '10:30' })]);
     expect(screen.getByRole('button', { name: /^NET101/ })).toHaveStyle({
       top: HOUR_HEIGHT,
@@ -98,7 +98,7 @@ describe('week grid', () => {
     });
   });
 
-  it('puts overlapping classes side by side', async () => {
+  test('puts overlapping classes side by side', async () => {
     await openGrid([buildSlot(), buildSlot({ courseId: 'seo201' })]);
     expect(screen.getByRole('button', { name: /^NET101/ })).toHaveStyle({
       left: '0%',
@@ -110,7 +110,7 @@ describe('week grid', () => {
     });
   });
 
-  it('edits the tapped block', async () => {
+  test('edits the tapped block', async () => {
     const { getPathname } = await openGrid([
       buildSlot(),
       buildSlot({ id: 'tapped', courseId: 'seo201' }),
@@ -119,7 +119,7 @@ describe('week grid', () => {
     expect(getPathname()).toBe('/slot/tapped');
   });
 
-  it('starts a class at the day and time of the tapped empty hour', async () => {
+  test('starts a class at the day and time of the tapped empty hour', async () => {
     const { storage } = await openGrid([]);
     await pressButton('New class on Thursday at 14:00');
     await selectCourse('NET101');
@@ -129,13 +129,13 @@ describe('week grid', () => {
     ]);
   });
 
-  it('moves the current time mark each minute', async () => {
+  test('moves the current time mark each minute', async () => {
     await openGrid([]);
     await advanceClock(60_000);
     expect(screen.getByRole('img', { name: 'Now, 09:42' })).toBeOnTheScreen();
   });
 
-  it('marks the new day after local midnight', async () => {
+  test('marks the new day after local midnight', async () => {
     setTimeZone('Pacific/Noumea');
     const preferences = buildPreferences({ timetableView: 'week' });
     await renderApp({ route: '/timetable', now: '2026-03-08T23:59', data: { preferences } });
