@@ -2,7 +2,9 @@ import { applyInlineLabels } from '@/modules/courses/model/syllabus/applyInlineL
 import { cleanLines } from '@/modules/courses/model/syllabus/cleanLines';
 import { flattenTables } from '@/modules/courses/model/syllabus/flattenTables';
 import { joinWrappedLines } from '@/modules/courses/model/syllabus/joinWrappedLines';
+import { markBareNumbers } from '@/modules/courses/model/syllabus/markBareNumbers';
 import { markParagraphs } from '@/modules/courses/model/syllabus/markParagraphs';
+import { markPlainHeadings } from '@/modules/courses/model/syllabus/markPlainHeadings';
 import { normalizeLines } from '@/modules/courses/model/syllabus/normalizeLines';
 import { parseOutline } from '@/modules/courses/model/syllabus/parseOutline';
 import { resolveDuplicates } from '@/modules/courses/model/syllabus/resolveDuplicates';
@@ -24,12 +26,14 @@ const LINE_WITH_LETTER = /\p{L}.*/gu;
 /** Applied in order. A step never removes a line: it joins it, splits it or sets its skipReason. */
 const OUTLINE_STEPS = [
   skipDetailLines,
+  markBareNumbers,
   joinWrappedLines,
   splitRunInHeadings,
   applyInlineLabels,
   skipSections,
   skipProse,
   markParagraphs,
+  markPlainHeadings,
   skipParents,
   skipPreamble,
   splitTopicLists,

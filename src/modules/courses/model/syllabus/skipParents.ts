@@ -1,4 +1,5 @@
 import { cleanTitle } from '@/modules/courses/model/syllabus/cleanTitle';
+import { OUTLINE_LEVELS } from '@/modules/courses/model/syllabus/outlineLevels';
 import type { OutlineLine } from '@/modules/courses/model/syllabus/types';
 
 const NESTING_MIN_INDENT_WIDTH = 2;
@@ -10,11 +11,11 @@ export function skipParents(lines: OutlineLine[]): OutlineLine[] {
   const titleByParent = new Map([...parents].map((parent) => [parent, cleanTitle(parent.text)]));
   const parentLevels = new Set([...parents].map((parent) => parent.level));
   return lines.map((line, index) => {
-    // Beside headings that hold topics, a heading that holds only prose is not a topic either.
-    const isProseHeading =
-      line.kind === 'heading' &&
-      parentLevels.has(line.level) &&
-      lines[index + 1]?.skipReason === 'course_details';
+    // A label above prose is not a topic, nor is such a heading beside headings that hold topics.
+    const isHeading =
+      line.level === OUTLINE_LEVELS.label ||
+      (line.kind === 'heading' && parentLevels.has(line.level));
+    const isProseHeading = isHeading && lines[index + 1]?.skipReason === 'course_details';
     const parent = parentByChild.get(line);
     return {
       ...line,

@@ -1,12 +1,12 @@
 import type { OutlineLine } from '@/modules/courses/model/syllabus/types';
 
-/** Skips the plain lines above the first unit or item, such as the name of the institution. */
+/** Skips the plain lines and headings above the first unit or item, such as the course title. */
 export function skipPreamble(lines: OutlineLine[]): OutlineLine[] {
   const outlineStartIndex = lines.findIndex(isUnitOrItem);
   if (outlineStartIndex < 0) {
     return lines;
   }
-  const preamble = new Set(lines.slice(0, outlineStartIndex).filter(isPlainTopic));
+  const preamble = new Set(lines.slice(0, outlineStartIndex).filter(isPlainOrHeading));
   const startsWithUnit = lines[outlineStartIndex]?.kind === 'unit';
   // Plain lines that are not outnumbered by the items below them are the topic list itself.
   if (!startsWithUnit && preamble.size >= lines.filter(isUnitOrItem).length) {
@@ -21,6 +21,6 @@ function isUnitOrItem({ kind, skipReason }: OutlineLine): boolean {
   return (kind === 'unit' || kind === 'item') && (skipReason === null || skipReason === 'heading');
 }
 
-function isPlainTopic({ kind, skipReason }: OutlineLine): boolean {
-  return kind === 'plain' && skipReason === null;
+function isPlainOrHeading({ kind, skipReason }: OutlineLine): boolean {
+  return (kind === 'plain' || kind === 'heading') && skipReason === null;
 }

@@ -37,3 +37,9 @@ test.each([
 
   expect(skipParents(lines)[0]?.skipReason).toBe(expected);
 });
+
+test('skips a label above prose', () => {
+  const lines = skipProse(createOutline('Closing remarks:', 'You will build a site.'));
+
+  expect(skipParents(lines)[0]?.skipReason).toBe('heading');
+});

@@ -18,3 +18,9 @@ test.each([
 
   expect(skipPreamble(lines)).toEqual(lines);
 });
+
+test('skips a heading above the first unit', () => {
+  const lines = createOutline('## Networks', '## Unit 1: DNS');
+
+  expect(skipPreamble(lines)[0]?.skipReason).toBe('course_details');
+});
