@@ -4,7 +4,7 @@ import { findTopicColumnIndex } from '@/modules/courses/model/syllabus/findTopic
 const DELIMITER = /[,;](?! )/;
 const QUOTED_TEXT_OR_DELIMITER = /"[^"]*"|[,;](?! )/g;
 
-/** Replaces CSV delimiters with tabs if text has a CSV header that names a topic column. */
+/** Replaces CSV delimiters with tabs if text has a CSV header with a topic or description column. */
 export function convertCsvToTabs(text: string): string {
   const header = text.split('\n').find(isCsvHeader);
   if (header === undefined) {
@@ -16,5 +16,6 @@ export function convertCsvToTabs(text: string): string {
 
 function isCsvHeader(line: string): boolean {
   const cells = line.replaceAll('"', '').split(DELIMITER);
-  return cells.length > 1 && findTopicColumnIndex(cells) >= 0;
+  const hasDescription = cells.some((cell) => cell.toLowerCase() === 'description');
+  return cells.length > 1 && (hasDescription || findTopicColumnIndex(cells) >= 0);
 }

@@ -3,7 +3,7 @@ import { isSeparatedList } from '@/modules/courses/model/syllabus/separators';
 import { FULL_LINE_MIN_LENGTH } from '@/modules/courses/model/syllabus/textMetrics';
 import type { OutlineLine } from '@/modules/courses/model/syllabus/types';
 
-const FINAL_FULL_STOP = /[.।。]$/;
+const FINAL_FULL_STOP = /(?<!etc)[.।。]$/;
 
 /**
  * Marks the plain lines that list several topics. A short line among other plain lines, such as

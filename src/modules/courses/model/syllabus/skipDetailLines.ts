@@ -8,6 +8,7 @@ const TOTAL = /^total(?: [a-z]+){0,2}[ :=–-]+\d/i;
 const CREDIT_COLUMNS = /\bL ?T ?P ?C\b/;
 const COURSE_FIELD = /^(?:course|subject|paper) (?:code|title|name|type|no\.?) ?:/i;
 const WORKLOAD_FIELD = /^(?:credits?|semester|duration|due|(?:\w+ )?(?:hours|marks)) ?:/i;
+const NUMERIC_FIELD = /^(?:time|date|year|fees?|page no\.?) ?: ?\W?\d/i;
 const CONTACT_FIELD = /^(?:lecturer|professor|teacher|contact) ?:|^e-?mail ?: ?[\w.]+@/i;
 const COURSE_DETAILS = [
   PAGE_NUMBER,
@@ -15,6 +16,7 @@ const COURSE_DETAILS = [
   CREDIT_COLUMNS,
   COURSE_FIELD,
   WORKLOAD_FIELD,
+  NUMERIC_FIELD,
   CONTACT_FIELD,
 ];
 

@@ -8,9 +8,11 @@ import { FULL_LINE_MIN_LENGTH } from '@/modules/courses/model/syllabus/textMetri
 import type { OutlineLine } from '@/modules/courses/model/syllabus/types';
 
 const COURSE_REFERENCE = /\bthis (?:course|program(?:me)?|subject|unit|module|syllabus|book)\b/i;
-const READER_REFERENCE = /\b(?:students?|learners?|you|we) (?:will|should|must)\b/i;
+const READER_REFERENCE = /\b(?:students?|learners?|participants?|you|we) (?:will|should|must)\b/i;
 const MODAL_PASSIVE = /\b(?:will|shall|should|may|must) be\b/i;
-const PROSE_PATTERNS = [COURSE_REFERENCE, READER_REFERENCE, MODAL_PASSIVE];
+// The word count excludes topics such as "Hello, world!".
+const LONG_EXCLAMATION = /^(?:\S+ ){6}.*!$/;
+const PROSE_PATTERNS = [COURSE_REFERENCE, READER_REFERENCE, MODAL_PASSIVE, LONG_EXCLAMATION];
 // After a question word these belong to a topic, as in "What is DNS".
 const PRONOUN_OR_VERB = /(?<!(?:what|why|how) )\b(?:we|our|you|is|are)\b/i;
 const FINAL_SENTENCE_MARK = /[.!]$/;

@@ -15,3 +15,7 @@ test.each(['HTML,CSS\nDNS,FTP', 'Title, headings, links', 'Topics\nDNS,FTP'])(
     expect(convertCsvToTabs(text)).toBe(text);
   },
 );
+
+test('recognizes a header by its Description column', () => {
+  expect(convertCsvToTabs('Lab,Description\nDNS,Zones')).toBe('Lab\tDescription\nDNS\tZones');
+});

@@ -21,3 +21,7 @@ test.each([
 
   expect(markParagraphs(lines)).toEqual(lines);
 });
+
+test('does not read the dot of a final "etc." as a full stop', () => {
+  expect(markParagraphs(createOutline('Units: px, em, rem, etc.', 'Grid'))[0]?.kind).toBe('plain');
+});

@@ -14,12 +14,13 @@ test.each([
   ['Email: office@example.com', 'course_details'],
   ['NETWORKS L T P C', 'course_details'],
   ['Internal Marks: 40', 'course_details'],
+  ['Fee: $120', 'course_details'],
   ['9 Hours', 'course_details'],
 ])('skips %j as %s', (text, expected) => {
   expect(getSkipReasons(skipDetailLines(createOutline(text)))).toEqual([expected]);
 });
 
-test.each(['UNIT II', 'Total cost of ownership', 'Page 1 rankings', 'Email: SMTP'])(
+test.each(['UNIT II', 'Total cost of ownership', 'Page 1 rankings', 'Email: SMTP', 'Time: NTP'])(
   'keeps %j',
   (text) => {
     expect(getSkipReasons(skipDetailLines(createOutline(text)))).toEqual([null]);
