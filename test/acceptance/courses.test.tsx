@@ -12,8 +12,7 @@ import {
   COURSE_ID,
 } from '@test/support/recordBuilders';
 import { renderApp } from '@test/support/renderApp';
-
-const COURSE_ROUTE = `/course/${COURSE_ID}`;
+import { COURSE_ROUTE } from '@test/support/renderCourseDetail';
 
 async function submitCourse(code: string, name: string, examDate: string) {
   await openTab('Courses');

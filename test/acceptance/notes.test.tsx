@@ -13,6 +13,6 @@ describe('note search', () => {
     await renderApp({ route: '/notes', data: { courses: [buildCourse()], notes } });
     await fillField('Search notes', 'subnet');
     expect(screen.getByText('Subnetting basics')).toBeOnTheScreen();
-    expect(screen.queryByText('Keyword research')).toBeNull();
+    expect(screen.queryByText('Keyword research')).not.toBeOnTheScreen();
   });
 });

@@ -4,9 +4,10 @@ import { StyleSheet } from 'react-native';
 
 import { POPULATED_DATA } from '@test/fixtures/populatedData';
 import { pressButton } from '@test/support/interactions';
-import { listNativeViews } from '@test/support/nativeEvents';
+import { listNativeViews } from '@test/support/queries';
 import { COURSE_ID } from '@test/support/recordBuilders';
 import { renderApp } from '@test/support/renderApp';
+import { COURSE_ROUTE } from '@test/support/renderCourseDetail';
 
 const MIN_TARGET_SIZE = 44;
 
@@ -62,9 +63,9 @@ describe('every control has a role, a name and a 44-point target', () => {
   });
 
   test.each([
-    [`/course/${COURSE_ID}`, 'Subnetting'],
-    [`/course/${COURSE_ID}`, 'Add topic'],
-    [`/course/${COURSE_ID}`, 'Delete'],
+    [COURSE_ROUTE, 'Subnetting'],
+    [COURSE_ROUTE, 'Add topic'],
+    [COURSE_ROUTE, 'Delete'],
     ['/slot/slot', 'Course'],
     ['/slot/slot', 'Delete'],
     ['/settings', 'Weekly target'],

@@ -3,7 +3,7 @@ import { render, screen } from '@testing-library/react-native';
 
 import { AndroidDateTimePicker } from '@/device/AndroidDateTimePicker';
 import type { DateTimePickerProps } from '@/services/Services';
-import { setTimeZone } from '@test/support/timeZone';
+import { setTimeZone } from '@test/support/setTimeZone';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },

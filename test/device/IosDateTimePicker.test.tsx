@@ -3,10 +3,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { IosDateTimePicker } from '@/device/IosDateTimePicker';
 import type { Preferences } from '@/domain/preferences';
 import { pressButton } from '@test/support/interactions';
-import { listNativeViews } from '@test/support/nativeEvents';
+import { listNativeViews } from '@test/support/queries';
 import { buildCourse, buildPreferences } from '@test/support/recordBuilders';
 import { renderApp } from '@test/support/renderApp';
-import { setTimeZone } from '@test/support/timeZone';
+import { setTimeZone } from '@test/support/setTimeZone';
 
 jest.mock('@react-native-community/datetimepicker', () => 'NativeDateTimePicker');
 

@@ -1,5 +1,5 @@
 import { fromPickerDate, toPickerDate, toPickerMaximum } from '@/device/pickerValue';
-import { setTimeZone } from '@test/support/timeZone';
+import { setTimeZone } from '@test/support/setTimeZone';
 
 afterEach(() => {
   jest.useRealTimers();

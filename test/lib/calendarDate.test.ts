@@ -9,7 +9,7 @@ import {
   toCalendarDate,
 } from '@/lib/calendarDate';
 import { formatShortDate } from '@/lib/dateFormat';
-import { setTimeZone } from '@test/support/timeZone';
+import { setTimeZone } from '@test/support/setTimeZone';
 
 /** Offsets are minutes east of UTC in January and July 2026. */
 const TIME_ZONES = [

@@ -7,7 +7,7 @@ import {
   isClockTime,
   toMinuteOfDay,
 } from '@/lib/clockTime';
-import { setTimeZone } from '@test/support/timeZone';
+import { setTimeZone } from '@test/support/setTimeZone';
 
 afterEach(() => {
   jest.useRealTimers();

@@ -1,5 +1,5 @@
 import { getCurrentTimestamp, isTimestamp } from '@/lib/timestamp';
-import { setTimeZone } from '@test/support/timeZone';
+import { setTimeZone } from '@test/support/setTimeZone';
 
 afterEach(() => {
   jest.useRealTimers();

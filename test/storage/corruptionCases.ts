@@ -1,6 +1,5 @@
 import type { CriticalKey } from '@/storage/storedData';
 import { POPULATED_DATA } from '@test/fixtures/populatedData';
-import { MemoryStorage } from '@test/support/MemoryStorage';
 import { buildSettings } from '@test/support/recordBuilders';
 
 type CorruptionCase = {
@@ -14,13 +13,6 @@ type CorruptionCase = {
 };
 
 type CollectionKey = 'courses' | 'topics' | 'slots' | 'notes' | 'sessions';
-
-/** Returns `POPULATED_DATA` in storage, with `text` under `key`. */
-export function createStorageWithText(key: string, text: string) {
-  const storage = new MemoryStorage(POPULATED_DATA);
-  storage.entries.set(key, text);
-  return storage;
-}
 
 function listCollectionCases(key: CollectionKey, impossibleFields: object): CorruptionCase[] {
   const records = POPULATED_DATA[key];

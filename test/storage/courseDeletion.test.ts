@@ -1,6 +1,6 @@
 import { loadData } from '@/storage/loadData';
 import { POPULATED_DATA } from '@test/fixtures/populatedData';
-import { createStorageWithText } from '@test/storage/corruptionCases';
+import { createStorageWithText } from '@test/support/createStorageWithText';
 import { createTestStore, loadValidData } from '@test/support/launchStore';
 import { MemoryStorage } from '@test/support/MemoryStorage';
 import { COURSE_ID } from '@test/support/recordBuilders';

@@ -4,7 +4,7 @@ import { loadData } from '@/storage/loadData';
 import { resetCorruptData } from '@/storage/recovery';
 import { EMPTY_DATA } from '@/storage/storedData';
 import { POPULATED_DATA } from '@test/fixtures/populatedData';
-import { createStorageWithText } from '@test/storage/corruptionCases';
+import { createStorageWithText } from '@test/support/createStorageWithText';
 import { loadValidData } from '@test/support/launchStore';
 import { MemoryStorage } from '@test/support/MemoryStorage';
 import { buildSession } from '@test/support/recordBuilders';

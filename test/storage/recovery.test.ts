@@ -1,7 +1,8 @@
 import { loadData } from '@/storage/loadData';
 import { resetCorruptData } from '@/storage/recovery';
 import { POPULATED_DATA } from '@test/fixtures/populatedData';
-import { CORRUPTION_CASES, createStorageWithText } from '@test/storage/corruptionCases';
+import { CORRUPTION_CASES } from '@test/storage/corruptionCases';
+import { createStorageWithText } from '@test/support/createStorageWithText';
 import { copyStorage, loadValidData } from '@test/support/launchStore';
 import { MemoryStorage } from '@test/support/MemoryStorage';
 

@@ -1,3 +1,4 @@
+import { SAVE_FAILURE_MESSAGE } from '@/store/createActionContext';
 import type { StoreActions } from '@/store/createAppStore';
 import { POPULATED_DATA } from '@test/fixtures/populatedData';
 import { ACTION_SCENARIOS, type ActionScenario } from '@test/store/actionScenarios';
@@ -99,7 +100,7 @@ describe.each(listOperations())('$title', (operation) => {
 
       run(store);
 
-      const hasFailureToast = store.getState().toast?.message === 'Could not save — free up space';
+      const hasFailureToast = store.getState().toast?.message === SAVE_FAILURE_MESSAGE;
       expect(store.getData()).toEqual(getExpectedData(isCommitted));
       expect(store.reloadData()).toEqual(store.getData());
       expect(hasFailureToast).toBe(!isCommitted);

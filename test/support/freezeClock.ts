@@ -1,4 +1,4 @@
-import { setTimeZone } from '@test/support/timeZone';
+import { setTimeZone } from '@test/support/setTimeZone';
 
 /** A Tuesday. */
 export const NOW = '2026-03-10T10:00:00.000Z';

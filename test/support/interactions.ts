@@ -42,6 +42,14 @@ export async function selectCourse(code: string) {
   await pressControl('radio', new RegExp(`^${code},`));
 }
 
+/** Starts at an "Add course" button and ends on the new course's Course Detail. */
+export async function addCourse(code: string, name: string) {
+  await pressButton('Add course');
+  await fillField('Course code', code);
+  await fillField('Course name', name);
+  await pressButton('Save');
+}
+
 export async function advanceClock(durationMs: number) {
   await act(async () => jest.advanceTimersByTime(durationMs));
 }

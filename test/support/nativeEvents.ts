@@ -1,12 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { act, fireEvent } from '@testing-library/react-native';
+import { DeviceEventEmitter, Dimensions, Platform } from 'react-native';
+
+import { listNativeViews } from '@test/support/queries';
 
 export const WINDOW_FRAME = { x: 0, y: 0, width: 390, height: 844 };
-
-/** Returns the mounted instances of the native component `name` in tree order. */
-export function listNativeViews(name: string) {
-  return screen.UNSAFE_root.findAll((element) => String(element.type) === name);
-}
 
 export async function emitDeviceEvent(eventName: string, payload?: object) {
   await act(async () => DeviceEventEmitter.emit(eventName, payload));
@@ -27,4 +24,8 @@ export async function setSafeAreaInsets(top: number, bottom: number) {
   const [provider] = listNativeViews('RNCSafeAreaProvider');
   const nativeEvent = { frame: WINDOW_FRAME, insets: { top, bottom, left: 0, right: 0 } };
   await act(async () => fireEvent(provider!, 'insetsChange', { nativeEvent }));
+}
+
+export function setFontScale(fontScale: number) {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
 }

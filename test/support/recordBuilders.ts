@@ -7,6 +7,7 @@ import type { StudySession } from '@/domain/studySession';
 import type { StudyTimer } from '@/domain/studyTimer';
 import type { TimetableSlot } from '@/domain/timetableSlot';
 import type { Topic } from '@/domain/topic';
+import type { ScheduledClass } from '@/modules/timetable/model/scheduledClass';
 
 /** The ID of the default course, to which the other default records belong. */
 export const COURSE_ID = 'net101';
@@ -54,6 +55,11 @@ export function buildTopic(overrides: Partial<Topic> = {}): Topic {
   };
 }
 
+/** The ID of each topic is its title. */
+export function buildTopics(titles: string[]): Topic[] {
+  return titles.map((title) => buildTopic({ id: title, title }));
+}
+
 export function buildSlot(overrides: Partial<TimetableSlot> = {}): TimetableSlot {
   return {
     id: createId('slot'),
@@ -65,6 +71,10 @@ export function buildSlot(overrides: Partial<TimetableSlot> = {}): TimetableSlot
     kind: 'lecture',
     ...overrides,
   };
+}
+
+export function buildClass(overrides: Partial<TimetableSlot> = {}): ScheduledClass {
+  return { slot: buildSlot(overrides), course: buildCourse() };
 }
 
 export function buildNote(overrides: Partial<Note> = {}): Note {

@@ -3,14 +3,11 @@ import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 
 import { POPULATED_DATA } from '@test/fixtures/populatedData';
 import { fillField, pressButton } from '@test/support/interactions';
-import {
-  emitDeviceEvent,
-  listNativeViews,
-  setSafeAreaInsets,
-  WINDOW_FRAME,
-} from '@test/support/nativeEvents';
-import { buildCourse, COURSE_ID } from '@test/support/recordBuilders';
+import { emitDeviceEvent, setSafeAreaInsets, WINDOW_FRAME } from '@test/support/nativeEvents';
+import { listNativeViews } from '@test/support/queries';
+import { buildCourse } from '@test/support/recordBuilders';
 import { renderApp } from '@test/support/renderApp';
+import { COURSE_ROUTE } from '@test/support/renderCourseDetail';
 
 type Element = typeof screen.root;
 
@@ -67,7 +64,7 @@ describe('safe areas', () => {
   );
 
   test('clears the home bar under a footer', async () => {
-    await renderWithInsets(`/course/${COURSE_ID}/syllabus`);
+    await renderWithInsets(`${COURSE_ROUTE}/syllabus`);
     await fillField('Syllabus text', 'Firewalls');
     await pressButton('Review topics');
     const paddingBottom = sumAncestorPadding(screen.getByLabelText('Add 1 topic'), 'paddingBottom');
@@ -99,7 +96,7 @@ describe('safe areas', () => {
 describe('keyboard', () => {
   test.each([
     ['/courses', 'Add course', 'Description'],
-    [`/course/${COURSE_ID}`, 'Add topic', 'Topic title'],
+    [COURSE_ROUTE, 'Add topic', 'Topic title'],
   ])('is avoided once on %s after %s', async (route, buttonName, label) => {
     await renderApp({ route, data: { courses: [buildCourse()] } });
     await pressButton(buttonName);

@@ -2,18 +2,16 @@ import { screen } from '@testing-library/react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { POPULATED_DATA } from '@test/fixtures/populatedData';
-import { fillField, pressButton, pressButtonTwice } from '@test/support/interactions';
-import { listNativeViews, performSystemBack } from '@test/support/nativeEvents';
-import { COURSE_ID } from '@test/support/recordBuilders';
+import { addCourse, fillField, pressButton, pressButtonTwice } from '@test/support/interactions';
+import { performSystemBack } from '@test/support/nativeEvents';
+import { listNativeViews } from '@test/support/queries';
 import { renderApp } from '@test/support/renderApp';
-
-const COURSE_ROUTE = `/course/${COURSE_ID}`;
+import { COURSE_ROUTE } from '@test/support/renderCourseDetail';
 
 function renderRoute(route: string) {
   return renderApp({ route, data: { ...POPULATED_DATA, noteDraft: null } });
 }
 
-/** The second tap reaches the same control, as it does before the transition starts. */
 describe('a double tap', () => {
   test.each([
     ['/', 'Settings', '/settings'],
@@ -42,10 +40,7 @@ describe('a double tap', () => {
 describe('system Back', () => {
   test('does not return to a saved form', async () => {
     const { getPathname } = await renderRoute('/courses');
-    await pressButton('Add course');
-    await fillField('Course code', 'ANA140');
-    await fillField('Course name', 'Web Analytics');
-    await pressButton('Save');
+    await addCourse('ANA140', 'Web Analytics');
     await performSystemBack();
     expect(getPathname()).toBe('/courses');
   });

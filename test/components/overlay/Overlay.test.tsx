@@ -3,11 +3,9 @@ import { Keyboard } from 'react-native';
 
 import { POPULATED_DATA } from '@test/fixtures/populatedData';
 import { pressButton } from '@test/support/interactions';
-import { listNativeViews } from '@test/support/nativeEvents';
-import { COURSE_ID } from '@test/support/recordBuilders';
+import { listNativeViews } from '@test/support/queries';
 import { renderApp } from '@test/support/renderApp';
-
-const COURSE_ROUTE = `/course/${COURSE_ID}`;
+import { COURSE_ROUTE } from '@test/support/renderCourseDetail';
 
 async function openOverlay(route = COURSE_ROUTE, buttonName = 'Subnetting') {
   const app = await renderApp({ route, data: POPULATED_DATA });

@@ -4,7 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 import type { Services } from '@/services/Services';
 import { SAVE_FAILURE_MESSAGE } from '@/store/createActionContext';
 import { advanceClock, pressButton, pressControl } from '@test/support/interactions';
-import { listNativeViews } from '@test/support/nativeEvents';
+import { listNativeViews } from '@test/support/queries';
 import { buildSession } from '@test/support/recordBuilders';
 import { renderApp } from '@test/support/renderApp';
 

@@ -1,10 +1,10 @@
 import { render, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 
 import { ChartLabel } from '@/components/ui/ChartLabel';
+import { setFontScale } from '@test/support/nativeEvents';
 
 function renderLabel(fontScale: number) {
-  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+  setFontScale(fontScale);
   render(<ChartLabel>Mon</ChartLabel>);
   return screen.getByText('Mon');
 }

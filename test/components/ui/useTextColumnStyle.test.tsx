@@ -1,10 +1,10 @@
 import { renderHook } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 
 import { useTextColumnStyle } from '@/components/ui/useTextColumnStyle';
+import { setFontScale } from '@test/support/nativeEvents';
 
 function renderStyle(fontScale: number) {
-  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+  setFontScale(fontScale);
   return renderHook(() => useTextColumnStyle(100)).result.current;
 }
 

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderCourseDetail } from '@test/modules/courses/courseScreens';
 import { fillField, openTab, pressButton } from '@test/support/interactions';
 import { listControlNames } from '@test/support/queries';
 import {
@@ -13,6 +12,7 @@ import {
   COURSE_ID,
 } from '@test/support/recordBuilders';
 import { renderApp } from '@test/support/renderApp';
+import { renderCourseDetail } from '@test/support/renderCourseDetail';
 
 async function archiveCourse() {
   const app = await renderCourseDetail({

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import * as cardRowModule from '@/components/ui/CardRow';
-import { buildTopics, renderCourseDetail } from '@test/modules/courses/courseScreens';
 import { advanceClock, fillField, pressButton, pressControl } from '@test/support/interactions';
+import { buildTopics } from '@test/support/recordBuilders';
+import { renderCourseDetail } from '@test/support/renderCourseDetail';
 
 const TITLES = Array.from({ length: 500 }, (_, index) => `Protocol P${index}`);
 

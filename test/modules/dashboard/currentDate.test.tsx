@@ -4,7 +4,7 @@ import { advanceClock, setAppState } from '@test/support/interactions';
 import { listControlNames } from '@test/support/queries';
 import { buildCourse, buildSession, buildSlot } from '@test/support/recordBuilders';
 import { renderApp } from '@test/support/renderApp';
-import { setTimeZone } from '@test/support/timeZone';
+import { setTimeZone } from '@test/support/setTimeZone';
 
 describe('time zones', () => {
   test.each([

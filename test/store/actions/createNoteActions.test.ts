@@ -1,4 +1,5 @@
 import type { StoredData } from '@/storage/storedData';
+import { SAVE_FAILURE_MESSAGE } from '@/store/createActionContext';
 import { freezeClock, NOW } from '@test/support/freezeClock';
 import { createTestStore, launchStore } from '@test/support/launchStore';
 import { buildCourse, buildNote, buildNoteDraft, COURSE_ID } from '@test/support/recordBuilders';
@@ -105,7 +106,7 @@ describe.each([
 
     actions.saveNoteDraft(draft);
 
-    expect(getState().toast?.message).toBe('Could not save — free up space');
+    expect(getState().toast?.message).toBe(SAVE_FAILURE_MESSAGE);
   });
 
   test('does not load again when it is stale and its note is deleted', () => {

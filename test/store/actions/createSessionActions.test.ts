@@ -1,7 +1,7 @@
 import { freezeClock, NOW } from '@test/support/freezeClock';
 import { createTestStore } from '@test/support/launchStore';
 import { buildSession } from '@test/support/recordBuilders';
-import { setTimeZone } from '@test/support/timeZone';
+import { setTimeZone } from '@test/support/setTimeZone';
 
 freezeClock();
 

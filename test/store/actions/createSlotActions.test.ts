@@ -1,7 +1,7 @@
 import type { SlotInput, TimetableSlot } from '@/domain/timetableSlot';
 import { createTestStore } from '@test/support/launchStore';
 import { buildCourse, buildSlot } from '@test/support/recordBuilders';
-import { setTimeZone } from '@test/support/timeZone';
+import { setTimeZone } from '@test/support/setTimeZone';
 
 const INPUT: SlotInput = { ...buildSlot(), days: [2] };
 

@@ -4,11 +4,11 @@ import type { StoredData } from '@/storage/storedData';
 import { freezeClock, NOW } from '@test/support/freezeClock';
 import { createTestStore, launchStore } from '@test/support/launchStore';
 import { buildCourse, buildSession, buildTimer, COURSE_ID } from '@test/support/recordBuilders';
-import { setTimeZone } from '@test/support/timeZone';
+import { setTimeZone } from '@test/support/setTimeZone';
 
 freezeClock();
 
-function advanceClock(minutes: number) {
+function shiftClockMinutes(minutes: number) {
   jest.setSystemTime(Date.now() + minutes * MS_PER_MINUTE);
 }
 
@@ -39,7 +39,7 @@ describe('a running timer', () => {
   test.each([0.5, 40, 1500])('measures %d minutes across a relaunch', (minutes) => {
     const { reloadData } = createRunningStore();
 
-    advanceClock(minutes);
+    shiftClockMinutes(minutes);
 
     expect(getElapsedMinutes(reloadData())).toBe(minutes);
   });
@@ -47,18 +47,18 @@ describe('a running timer', () => {
   test('excludes paused time', () => {
     const { actions, getData } = createRunningStore();
 
-    advanceClock(10);
+    shiftClockMinutes(10);
     actions.pauseTimer();
-    advanceClock(30);
+    shiftClockMinutes(30);
     actions.resumeTimer();
-    advanceClock(5);
+    shiftClockMinutes(5);
 
     expect(getElapsedMinutes(getData())).toBe(15);
   });
 
   test.each(['pauseTimer', 'resumeTimer'] as const)('keeps its time when %s runs twice', (name) => {
     const { actions, getData } = createRunningStore();
-    advanceClock(10);
+    shiftClockMinutes(10);
 
     actions[name]();
     actions[name]();
@@ -68,7 +68,7 @@ describe('a running timer', () => {
 
   test('keeps startDate when it is paused after midnight', () => {
     const { actions, getState } = createRunningStore();
-    advanceClock(15 * 60);
+    shiftClockMinutes(15 * 60);
 
     actions.pauseTimer();
 
@@ -77,7 +77,7 @@ describe('a running timer', () => {
 
   test('stores no negative time when the clock is set back', () => {
     const { actions, reloadData } = createRunningStore();
-    advanceClock(-60);
+    shiftClockMinutes(-60);
 
     actions.pauseTimer();
 
@@ -88,7 +88,7 @@ describe('a running timer', () => {
     const { actions, reloadData } = createRunningStore();
 
     actions.deleteCourse(COURSE_ID);
-    advanceClock(10);
+    shiftClockMinutes(10);
 
     expect(getElapsedMinutes(reloadData())).toBe(10);
   });

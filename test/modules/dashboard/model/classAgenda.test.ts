@@ -1,13 +1,8 @@
-import type { TimetableSlot } from '@/domain/timetableSlot';
 import { createClassAgenda } from '@/modules/dashboard/model/classAgenda';
-import { buildCourse, buildSlot } from '@test/support/recordBuilders';
-
-const TUESDAY = 2;
+import { buildClass } from '@test/support/recordBuilders';
 
 /** The default class is on Tuesday, 09:00–10:30. */
-function buildClass(overrides: Partial<TimetableSlot> = {}) {
-  return { slot: buildSlot(overrides), course: buildCourse() };
-}
+const TUESDAY = 2;
 
 describe('todayClasses', () => {
   test.each([

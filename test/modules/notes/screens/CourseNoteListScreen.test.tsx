@@ -4,6 +4,7 @@ import { pressButton } from '@test/support/interactions';
 import { listControlNames } from '@test/support/queries';
 import { buildCourse, buildNote } from '@test/support/recordBuilders';
 import { renderApp } from '@test/support/renderApp';
+import { COURSE_ROUTE } from '@test/support/renderCourseDetail';
 
 function listLessonTitles() {
   return listControlNames('button', /^Lesson/).map((name) => name.split(',')[0]);
@@ -18,7 +19,7 @@ describe('notes of one course', () => {
       ),
       buildNote({ title: 'Lesson 5', courseId: 'seo201' }),
     ];
-    await renderApp({ route: '/course/net101', data: { courses, notes } });
+    await renderApp({ route: COURSE_ROUTE, data: { courses, notes } });
     expect(listLessonTitles()).toEqual(['Lesson 4', 'Lesson 3', 'Lesson 2']);
     await pressButton('Show all 4');
     expect(listLessonTitles()).toEqual(['Lesson 4', 'Lesson 3', 'Lesson 2', 'Lesson 1']);

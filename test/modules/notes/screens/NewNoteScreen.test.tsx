@@ -1,9 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField, pickValue, pressButton, pressButtonTwice } from '@test/support/interactions';
-import { buildArchivedCourse, buildCourse } from '@test/support/recordBuilders';
+import { SAVE_FAILURE_MESSAGE } from '@/store/createActionContext';
+import {
+  addCourse,
+  fillField,
+  pickValue,
+  pressButton,
+  pressButtonTwice,
+} from '@test/support/interactions';
+import { buildArchivedCourse, buildCourse, COURSE_ID } from '@test/support/recordBuilders';
 import { renderApp } from '@test/support/renderApp';
-import { setTimeZone } from '@test/support/timeZone';
+import { COURSE_ROUTE } from '@test/support/renderCourseDetail';
+import { setTimeZone } from '@test/support/setTimeZone';
 
 async function openForm(options: Parameters<typeof renderApp>[0] = {}) {
   const app = await renderApp({ route: '/notes', data: { courses: [buildCourse()] }, ...options });
@@ -13,11 +21,11 @@ async function openForm(options: Parameters<typeof renderApp>[0] = {}) {
 
 describe('saving a note', () => {
   test('saves and closes once when Save is tapped twice', async () => {
-    const { storage, getPathname } = await openForm({ route: '/course/net101' });
+    const { storage, getPathname } = await openForm({ route: COURSE_ROUTE });
     await fillField('Title', 'Routing');
     await pressButtonTwice('Save');
-    expect(storage.readValue('notes')).toMatchObject([{ title: 'Routing', courseId: 'net101' }]);
-    expect(getPathname()).toBe('/course/net101');
+    expect(storage.readValue('notes')).toMatchObject([{ title: 'Routing', courseId: COURSE_ID }]);
+    expect(getPathname()).toBe(COURSE_ROUTE);
   });
 
   test('rejects a blank title', async () => {
@@ -43,7 +51,7 @@ describe('saving a note', () => {
     await fillField('Title', 'Routing');
     storage.failNextWrite();
     await pressButton('Save');
-    expect(screen.getByText('Could not save — free up space')).toBeOnTheScreen();
+    expect(screen.getByText(SAVE_FAILURE_MESSAGE)).toBeOnTheScreen();
     await pressButton('Save');
     expect(storage.readValue('notes')).toMatchObject([{ title: 'Routing' }]);
   });
@@ -88,10 +96,7 @@ describe('Cancel', () => {
 describe('without active courses', () => {
   test('offers to add a course, and shows the form on return', async () => {
     await openForm({ data: { courses: [buildArchivedCourse()] } });
-    await pressButton('Add course');
-    await fillField('Course code', 'WEB110');
-    await fillField('Course name', 'Web design');
-    await pressButton('Save');
+    await addCourse('WEB110', 'Web design');
     await pressButton('Back');
     expect(screen.getByRole('heading', { name: 'New note' })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Course' })).toHaveAccessibilityValue({

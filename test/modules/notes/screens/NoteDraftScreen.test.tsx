@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField, pressButton, pressButtonTwice } from '@test/support/interactions';
+import { addCourse, fillField, pressButton, pressButtonTwice } from '@test/support/interactions';
 import { buildCourse, buildNote, buildNoteDraft } from '@test/support/recordBuilders';
 import { relaunchApp, renderApp } from '@test/support/renderApp';
 
@@ -22,13 +22,6 @@ async function startEditingNote() {
   return app;
 }
 
-async function addCourse() {
-  await pressButton('Add course');
-  await fillField('Course code', 'WEB110');
-  await fillField('Course name', 'Web design');
-  await pressButton('Save');
-}
-
 describe('draft of a new note', () => {
   test('is stored without rewriting the notes', async () => {
     const { storage } = await startNewNote();
@@ -43,7 +36,7 @@ describe('draft of a new note', () => {
     expect(storage.readValue('notes')).toMatchObject([
       { title: 'Routing', summary: 'Static routes' },
     ]);
-    expect(screen.queryByRole('button', { name: BANNER_NAME })).toBeNull();
+    expect(screen.queryByRole('button', { name: BANNER_NAME })).not.toBeOnTheScreen();
   });
 
   test('is not offered after a kill just after Save', async () => {
@@ -52,7 +45,7 @@ describe('draft of a new note', () => {
     await pressButton('Save');
     await relaunchApp(storage, { route: '/notes' });
     expect(screen.getByText('1 note')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: BANNER_NAME })).toBeNull();
+    expect(screen.queryByRole('button', { name: BANNER_NAME })).not.toBeOnTheScreen();
   });
 
   test('is removed when the restored form is discarded', async () => {
@@ -109,7 +102,7 @@ describe('draft whose course was deleted', () => {
       route: '/note/draft',
       data: { noteDraft: buildNoteDraft() },
     });
-    await addCourse();
+    await addCourse('WEB110', 'Web design');
     await pressButton('Back');
     await pressButton('Save');
     expect(storage.readValue('notes')).toMatchObject([{ summary: 'Static routes' }]);
@@ -122,7 +115,7 @@ describe('draft whose course was deleted', () => {
     'is not offered again at %s once it is saved from the new course',
     async (route, expectedHeading) => {
       await renderApp({ route, data: { noteDraft: buildNoteDraft() } });
-      await addCourse();
+      await addCourse('WEB110', 'Web design');
       await pressButton('Add note');
       await pressButton('Continue writing');
       await fillField('Summary', 'Static and dynamic routes');

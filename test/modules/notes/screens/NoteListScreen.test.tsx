@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createRange } from '@/lib/arrays';
+import type { StoredData } from '@/storage/storedData';
 import { FONT_FAMILY } from '@/theme/typography';
 import { fillField, pressButton, pressControl, selectCourse } from '@test/support/interactions';
 import { listControlNames } from '@test/support/queries';
@@ -13,7 +14,7 @@ const notes = [
   buildNote({ title: 'Keyword research', classDate: '2026-03-09', courseId: 'seo201' }),
 ];
 
-function openNotes(data = {}) {
+function openNotes(data: Partial<StoredData> = {}) {
   return renderApp({ route: '/notes', data: { courses, notes, ...data } });
 }
 

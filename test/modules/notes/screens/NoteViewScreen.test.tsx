@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { SAVE_FAILURE_MESSAGE } from '@/store/createActionContext';
 import { fillField, pressButton } from '@test/support/interactions';
 import { buildCourse, buildNote } from '@test/support/recordBuilders';
 import { renderApp } from '@test/support/renderApp';
@@ -74,7 +75,7 @@ describe('deleting a note', () => {
     const { storage } = await openNote('Keywords');
     storage.failNextWrite();
     await pressButton('Delete');
-    expect(screen.getByText('Could not save — free up space')).toBeOnTheScreen();
+    expect(screen.getByText(SAVE_FAILURE_MESSAGE)).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: 'Keywords' })).toBeOnTheScreen();
   });
 });

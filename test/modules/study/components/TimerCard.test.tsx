@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { MS_PER_MINUTE, MS_PER_SECOND } from '@/lib/duration';
+import { SAVE_FAILURE_MESSAGE } from '@/store/createActionContext';
 import { advanceClock, openTab, pressButton, setAppState } from '@test/support/interactions';
 import { renderApp } from '@test/support/renderApp';
 
@@ -47,8 +48,8 @@ describe('controls', () => {
     const { storage } = await renderApp({ route: '/study' });
     storage.failAllWrites();
     await pressButton('Start timer');
-    expect(screen.getByText('Could not save — free up space')).toBeOnTheScreen();
-    expect(screen.queryByRole('timer')).toBeNull();
+    expect(screen.getByText(SAVE_FAILURE_MESSAGE)).toBeOnTheScreen();
+    expect(screen.queryByRole('timer')).not.toBeOnTheScreen();
   });
 
   test('shows the running timer on the Dashboard', async () => {

@@ -4,7 +4,7 @@ import {
   sumMinutesByCourse,
   sumMinutesByDay,
 } from '@/modules/study/model/sessionTotals';
-import { buildSession } from '@test/support/recordBuilders';
+import { buildSession, COURSE_ID } from '@test/support/recordBuilders';
 
 const week = { start: '2026-03-09', end: '2026-03-15' };
 
@@ -30,11 +30,11 @@ describe('sumMinutesByCourse', () => {
   test('returns one total per course, largest first', () => {
     const sessions = [
       buildSession({ minutes: 50 }),
-      buildSession({ minutes: 30, courseId: 'net101' }),
-      buildSession({ minutes: 40, courseId: 'net101' }),
+      buildSession({ minutes: 30, courseId: COURSE_ID }),
+      buildSession({ minutes: 40, courseId: COURSE_ID }),
     ];
     expect(sumMinutesByCourse(sessions)).toEqual([
-      { courseId: 'net101', minutes: 70 },
+      { courseId: COURSE_ID, minutes: 70 },
       { courseId: null, minutes: 50 },
     ]);
   });

@@ -1,10 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
 import { fillField, pressButton, pressControl, selectCourse } from '@test/support/interactions';
-import { buildArchivedCourse, buildCourse, buildSession } from '@test/support/recordBuilders';
+import {
+  buildArchivedCourse,
+  buildCourse,
+  buildSession,
+  COURSE_ID,
+} from '@test/support/recordBuilders';
 import { renderApp } from '@test/support/renderApp';
 
-const session = buildSession({ minutes: 23 * 60, courseId: 'net101' });
+const session = buildSession({ minutes: 23 * 60, courseId: COURSE_ID });
 
 async function openForm(course = buildCourse()) {
   const app = await renderApp({

@@ -6,11 +6,12 @@ import {
   buildCourse,
   buildSession,
   buildSettings,
+  COURSE_ID,
 } from '@test/support/recordBuilders';
 import { renderApp } from '@test/support/renderApp';
 
 const sessions = [
-  buildSession({ date: '2026-03-08', minutes: 180, courseId: 'net101' }),
+  buildSession({ date: '2026-03-08', minutes: 180, courseId: COURSE_ID }),
   buildSession({ date: '2026-03-09', minutes: 60 }),
 ];
 

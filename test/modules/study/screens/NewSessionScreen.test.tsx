@@ -1,6 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import { screen } from '@testing-library/react-native';
 
+import { SAVE_FAILURE_MESSAGE } from '@/store/createActionContext';
 import {
   fillField,
   pickValue,
@@ -8,6 +8,7 @@ import {
   pressButtonTwice,
   pressControl,
 } from '@test/support/interactions';
+import { performSystemBack } from '@test/support/nativeEvents';
 import { listControlNames } from '@test/support/queries';
 import { buildArchivedCourse, buildCourse, buildSession } from '@test/support/recordBuilders';
 import { renderApp } from '@test/support/renderApp';
@@ -49,7 +50,7 @@ describe('saving a session', () => {
     await fillField('Minutes', '50');
     storage.failNextWrite();
     await pressButton('Save');
-    expect(screen.getByText('Could not save — free up space')).toBeOnTheScreen();
+    expect(screen.getByText(SAVE_FAILURE_MESSAGE)).toBeOnTheScreen();
     expect(screen.getByLabelText('Minutes')).toHaveDisplayValue('50');
   });
 
@@ -65,7 +66,7 @@ describe('saving a session', () => {
   test('asks before the system Back discards an edited form', async () => {
     const { getPathname } = await openForm();
     await fillField('Note', 'Past papers');
-    await act(async () => router.back());
+    await performSystemBack();
     await pressButton('Discard');
     expect(getPathname()).toBe('/study');
   });

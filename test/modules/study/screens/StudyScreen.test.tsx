@@ -2,11 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import type { StoredData } from '@/storage/storedData';
+import { SAVE_FAILURE_MESSAGE } from '@/store/createActionContext';
+import { LIGHT_COLORS } from '@/theme/colors';
 import { advanceClock, fillField, pressButton, setAppState } from '@test/support/interactions';
 import { listControlNames } from '@test/support/queries';
-import { buildCourse, buildSession, buildSettings } from '@test/support/recordBuilders';
+import { buildCourse, buildSession, buildSettings, COURSE_ID } from '@test/support/recordBuilders';
 import { renderApp } from '@test/support/renderApp';
-import { setTimeZone } from '@test/support/timeZone';
+import { setTimeZone } from '@test/support/setTimeZone';
 
 function openStudy(data: Partial<StoredData> = {}, now?: string) {
   return renderApp({ route: '/study', data, now });
@@ -42,7 +44,7 @@ describe('week', () => {
   test('stacks a day bar by course color', async () => {
     await openStudy({
       courses: [buildCourse()],
-      sessions: [buildSession({ minutes: 30 }), buildSession({ minutes: 90, courseId: 'net101' })],
+      sessions: [buildSession({ minutes: 30 }), buildSession({ minutes: 90, courseId: COURSE_ID })],
     });
     const segmentStyles = screen
       .getByRole('img', { name: 'Tuesday, 2 h' })
@@ -51,8 +53,10 @@ describe('week', () => {
       .filter(
         (style: ViewStyle) => style.flex !== undefined && style.backgroundColor !== undefined,
       );
-    expect(segmentStyles).toMatchObject([{ flex: 90 }, { flex: 30 }]);
-    expect(segmentStyles[0].backgroundColor).not.toBe(segmentStyles[1].backgroundColor);
+    expect(segmentStyles).toEqual([
+      { flex: 90, backgroundColor: LIGHT_COLORS.foreground.blue },
+      { flex: 30, backgroundColor: LIGHT_COLORS.foreground.muted },
+    ]);
   });
 
   test('applies the target to the previous week, up to 100%', async () => {
@@ -116,7 +120,7 @@ describe('target', () => {
     const { storage } = await enterTarget('12');
     storage.failNextWrite();
     await pressButton('Save');
-    expect(screen.getByText('Could not save — free up space')).toBeOnTheScreen();
+    expect(screen.getByText(SAVE_FAILURE_MESSAGE)).toBeOnTheScreen();
     expect(screen.getByLabelText('Hours per week')).toHaveDisplayValue('12');
   });
 });

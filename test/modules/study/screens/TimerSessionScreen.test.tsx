@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { MS_PER_MINUTE } from '@/lib/duration';
+import { SAVE_FAILURE_MESSAGE } from '@/store/createActionContext';
 import {
   advanceClock,
   fillField,
@@ -8,9 +9,9 @@ import {
   pressControl,
   setAppState,
 } from '@test/support/interactions';
-import { buildCourse, buildSession, buildTimer } from '@test/support/recordBuilders';
+import { buildCourse, buildSession, buildTimer, COURSE_ID } from '@test/support/recordBuilders';
 import { relaunchApp, renderApp } from '@test/support/renderApp';
-import { setTimeZone } from '@test/support/timeZone';
+import { setTimeZone } from '@test/support/setTimeZone';
 
 async function startTimer(now = '2026-03-10T10:00') {
   const app = await renderApp({ route: '/study', now, data: { courses: [buildCourse()] } });
@@ -29,7 +30,7 @@ describe('measured time', () => {
     const { storage } = await startTimer();
     await relaunchApp(storage, { route: '/study', now: '2026-03-10T10:40' });
     await saveTimerSession();
-    expect(storage.readValue('sessions')).toMatchObject([{ minutes: 40, courseId: 'net101' }]);
+    expect(storage.readValue('sessions')).toMatchObject([{ minutes: 40, courseId: COURSE_ID }]);
     expect(storage.readValue('timer')).toBeNull();
   });
 
@@ -102,7 +103,7 @@ describe('finishing', () => {
     const { storage } = await renderApp({ route: '/session/timer', data: { timer } });
     storage.failNextWrite();
     await pressButton('Save');
-    expect(screen.getByText('Could not save — free up space')).toBeOnTheScreen();
+    expect(screen.getByText(SAVE_FAILURE_MESSAGE)).toBeOnTheScreen();
     expect(storage.readValue('timer')).toEqual(timer);
   });
 

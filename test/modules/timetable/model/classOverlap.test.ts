@@ -2,10 +2,9 @@ import {
   findOverlappingClasses,
   formatOverlapWarning,
 } from '@/modules/timetable/model/classOverlap';
-import { buildClass } from '@test/modules/timetable/model/buildClass';
-import { buildCourse, buildSlot } from '@test/support/recordBuilders';
+import { buildClass, buildCourse, buildSlot } from '@test/support/recordBuilders';
 
-const existingClass = buildClass('09:00', '10:00');
+const existingClass = buildClass({ startTime: '09:00', endTime: '10:00' });
 
 describe('findOverlappingClasses', () => {
   test.each([

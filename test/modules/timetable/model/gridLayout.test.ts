@@ -1,6 +1,6 @@
 import { createGridLayout, listHours } from '@/modules/timetable/model/gridLayout';
 import type { ScheduledClass } from '@/modules/timetable/model/scheduledClass';
-import { buildClass } from '@test/modules/timetable/model/buildClass';
+import { buildClass } from '@test/support/recordBuilders';
 
 function listBlocks(classes: ScheduledClass[]) {
   return createGridLayout(classes).days.flatMap((day) => day.blocks);
@@ -8,7 +8,9 @@ function listBlocks(classes: ScheduledClass[]) {
 
 describe('createGridLayout', () => {
   test('adds only the weekend days that have classes', () => {
-    const { days } = createGridLayout([buildClass('09:00', '10:00', { day: 7 })]);
+    const { days } = createGridLayout([
+      buildClass({ day: 7, startTime: '09:00', endTime: '10:00' }),
+    ]);
     expect(days.map(({ day }) => day)).toEqual([1, 2, 3, 4, 5, 7]);
   });
 
@@ -17,15 +19,18 @@ describe('createGridLayout', () => {
   });
 
   test('extends the hours to the earliest and the latest class', () => {
-    const classes = [buildClass('06:30', '07:00'), buildClass('23:00', '23:59')];
+    const classes = [
+      buildClass({ startTime: '06:30', endTime: '07:00' }),
+      buildClass({ startTime: '23:00', endTime: '23:59' }),
+    ];
     expect(createGridLayout(classes).hourRange).toEqual({ startHour: 6, endHour: 24 });
   });
 
   test('reuses a column once its class has ended', () => {
     const classes = [
-      buildClass('09:00', '10:00'),
-      buildClass('09:00', '12:00'),
-      buildClass('10:00', '11:00'),
+      buildClass({ startTime: '09:00', endTime: '10:00' }),
+      buildClass({ startTime: '09:00', endTime: '12:00' }),
+      buildClass({ startTime: '10:00', endTime: '11:00' }),
     ];
     expect(listBlocks(classes)).toMatchObject([
       { columnIndex: 0, columnCount: 2 },
@@ -36,20 +41,23 @@ describe('createGridLayout', () => {
 
   test('gives the full width to a class that starts as an overlap ends', () => {
     const classes = [
-      buildClass('09:00', '10:00'),
-      buildClass('09:00', '10:00'),
-      buildClass('10:00', '11:00'),
+      buildClass({ startTime: '09:00', endTime: '10:00' }),
+      buildClass({ startTime: '09:00', endTime: '10:00' }),
+      buildClass({ startTime: '10:00', endTime: '11:00' }),
     ];
     expect(listBlocks(classes).map((block) => block.columnCount)).toEqual([2, 2, 1]);
   });
 
   test('keeps the minimum block of a short class from covering the next class', () => {
-    const classes = [buildClass('09:00', '09:05'), buildClass('09:05', '10:00')];
+    const classes = [
+      buildClass({ startTime: '09:00', endTime: '09:05' }),
+      buildClass({ startTime: '09:05', endTime: '10:00' }),
+    ];
     expect(listBlocks(classes).map((block) => block.columnIndex)).toEqual([0, 1]);
   });
 
   test('keeps the minimum block inside the day', () => {
-    expect(listBlocks([buildClass('23:58', '23:59')])).toMatchObject([
+    expect(listBlocks([buildClass({ startTime: '23:58', endTime: '23:59' })])).toMatchObject([
       { startMinute: 1425, endMinute: 1440 },
     ]);
   });

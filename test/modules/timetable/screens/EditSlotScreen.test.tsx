@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { SAVE_FAILURE_MESSAGE } from '@/store/createActionContext';
 import {
   fillField,
   pickValue,
@@ -35,7 +36,7 @@ describe('editing a class', () => {
   test('does not warn that the class overlaps itself', async () => {
     await openForm();
     await pickValue('Start time', '09:30');
-    expect(screen.queryByText(/Overlaps/)).toBeNull();
+    expect(screen.queryByText(/Overlaps/)).not.toBeOnTheScreen();
   });
 
   test('shows a way back for an unknown slotId', async () => {
@@ -93,7 +94,7 @@ describe('deleting a class', () => {
     const { storage } = await openForm();
     storage.failNextWrite();
     await pressButton('Delete');
-    expect(screen.getByText('Could not save — free up space')).toBeOnTheScreen();
+    expect(screen.getByText(SAVE_FAILURE_MESSAGE)).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: 'Edit class' })).toBeOnTheScreen();
   });
 });

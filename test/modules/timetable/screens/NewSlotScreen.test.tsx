@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import type { StoredData } from '@/storage/storedData';
+import { SAVE_FAILURE_MESSAGE } from '@/store/createActionContext';
 import {
+  addCourse,
   fillField,
   pickValue,
   pressButton,
@@ -12,6 +14,7 @@ import {
 import { listControlNames } from '@test/support/queries';
 import { buildArchivedCourse, buildCourse, buildSlot } from '@test/support/recordBuilders';
 import { renderApp } from '@test/support/renderApp';
+import { COURSE_ROUTE } from '@test/support/renderCourseDetail';
 
 const courses = [buildCourse(), buildCourse({ code: 'SEO201', name: 'Search basics' })];
 
@@ -49,14 +52,14 @@ describe('saving a class', () => {
 
   test('saves and closes once when Save is tapped twice', async () => {
     const { storage, getPathname } = await renderApp({
-      route: '/course/net101',
+      route: COURSE_ROUTE,
       data: { courses },
     });
     await pressButton('Add class');
     await pressControl('checkbox', 'Monday');
     await pressButtonTwice('Save');
     expect(storage.writtenKeys).toEqual(['slots']);
-    expect(getPathname()).toBe('/course/net101');
+    expect(getPathname()).toBe(COURSE_ROUTE);
   });
 
   test('shows a message for each invalid field and saves nothing', async () => {
@@ -75,7 +78,7 @@ describe('saving a class', () => {
     await fillField('Room', 'B12');
     storage.failNextWrite();
     await pressButton('Save');
-    expect(screen.getByText('Could not save — free up space')).toBeOnTheScreen();
+    expect(screen.getByText(SAVE_FAILURE_MESSAGE)).toBeOnTheScreen();
     expect(screen.getByLabelText('Room')).toHaveDisplayValue('B12');
   });
 });
@@ -153,7 +156,7 @@ describe('an archived course', () => {
   test('causes no overlap warning', async () => {
     await openForm(data);
     await pressControl('checkbox', 'Tuesday');
-    expect(screen.queryByText(/Overlaps/)).toBeNull();
+    expect(screen.queryByText(/Overlaps/)).not.toBeOnTheScreen();
   });
 });
 
@@ -176,10 +179,7 @@ describe('Cancel', () => {
 describe('without courses', () => {
   test('offers to add a course, and shows the form on return', async () => {
     await openForm({ courses: [] });
-    await pressButton('Add course');
-    await fillField('Course code', 'WEB110');
-    await fillField('Course name', 'Web design');
-    await pressButton('Save');
+    await addCourse('WEB110', 'Web design');
     await pressButton('Back');
     expect(screen.getByRole('heading', { name: 'New class' })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Course' })).toHaveAccessibilityValue({

@@ -17,7 +17,7 @@ import {
   buildSlot,
 } from '@test/support/recordBuilders';
 import { relaunchApp, renderApp } from '@test/support/renderApp';
-import { setTimeZone } from '@test/support/timeZone';
+import { setTimeZone } from '@test/support/setTimeZone';
 
 const courses = [
   buildCourse(),
@@ -59,7 +59,7 @@ describe('list', () => {
   test('has neither a row nor a warning for an archived course', async () => {
     await openTimetable([buildSlot(), buildSlot({ courseId: 'old100' })]);
     expect(screen.getByText('1 class a week')).toBeOnTheScreen();
-    expect(screen.queryByText(/OLD100/)).toBeNull();
+    expect(screen.queryByText(/OLD100/)).not.toBeOnTheScreen();
   });
 
   test('uses the 12-hour time format', async () => {

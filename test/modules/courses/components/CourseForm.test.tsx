@@ -1,11 +1,17 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { SAVE_FAILURE_MESSAGE } from '@/store/createActionContext';
-import { COURSE_ROUTE, renderCourseDetail } from '@test/modules/courses/courseScreens';
-import { fillField, pickValue, pressButton, pressControl } from '@test/support/interactions';
+import {
+  fillField,
+  pickValue,
+  pressButton,
+  pressButtonTwice,
+  pressControl,
+} from '@test/support/interactions';
 import { buildCourse } from '@test/support/recordBuilders';
 import { renderApp } from '@test/support/renderApp';
-import { setTimeZone } from '@test/support/timeZone';
+import { COURSE_ROUTE, renderCourseDetail } from '@test/support/renderCourseDetail';
+import { setTimeZone } from '@test/support/setTimeZone';
 
 async function fillNewCourse() {
   const app = await renderApp({ route: '/courses', data: { courses: [buildCourse()] } });
@@ -32,11 +38,7 @@ describe('new course', () => {
 
   test('saves and navigates once for a double tap on Save', async () => {
     const { storage, getPathname } = await fillNewCourse();
-    const saveButton = screen.getByRole('button', { name: 'Save' });
-    await act(async () => {
-      fireEvent.press(saveButton);
-      fireEvent.press(saveButton);
-    });
+    await pressButtonTwice('Save');
     await pressButton('Back');
     expect(storage.writtenKeys).toEqual(['courses']);
     expect(getPathname()).toBe('/courses');

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { SAVE_FAILURE_MESSAGE } from '@/store/createActionContext';
-import { renderCourseDetail } from '@test/modules/courses/courseScreens';
 import { pressButton } from '@test/support/interactions';
 import { listControlNames } from '@test/support/queries';
 import { buildCourse, buildNote, buildSlot, buildTopic } from '@test/support/recordBuilders';
 import { renderApp } from '@test/support/renderApp';
+import { renderCourseDetail } from '@test/support/renderCourseDetail';
 
 describe('content', () => {
   test('shows the countdown with the exam pace', async () => {

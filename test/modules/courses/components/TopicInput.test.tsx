@@ -1,13 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { SAVE_FAILURE_MESSAGE } from '@/store/createActionContext';
-import {
-  listStatusChipNames,
-  listTopicTitles,
-  renderCourseDetail,
-} from '@test/modules/courses/courseScreens';
 import { fillField, pressButton, pressControl } from '@test/support/interactions';
+import { listStatusChipNames, listTopicTitles } from '@test/support/queries';
 import { buildTopic } from '@test/support/recordBuilders';
+import { renderCourseDetail } from '@test/support/renderCourseDetail';
 
 async function typeTopic(title: string) {
   const app = await renderCourseDetail();

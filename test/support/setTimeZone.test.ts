@@ -1,4 +1,4 @@
-import { setTimeZone } from '@test/support/timeZone';
+import { setTimeZone } from '@test/support/setTimeZone';
 
 const INSTANT = '2026-01-15T12:00:00.000Z';
 const initialOffsetMinutes = new Date(INSTANT).getTimezoneOffset();

@@ -1,14 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { SAVE_FAILURE_MESSAGE } from '@/store/createActionContext';
-import {
-  buildTopics,
-  listStatusChipNames,
-  listTopicTitles,
-  renderCourseDetail,
-} from '@test/modules/courses/courseScreens';
 import { pressButton, pressControl } from '@test/support/interactions';
-import { buildTopic } from '@test/support/recordBuilders';
+import { listStatusChipNames, listTopicTitles } from '@test/support/queries';
+import { buildTopic, buildTopics } from '@test/support/recordBuilders';
+import { renderCourseDetail } from '@test/support/renderCourseDetail';
 
 const DATA = {
   topics: [

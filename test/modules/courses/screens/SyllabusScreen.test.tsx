@@ -1,12 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { SAVE_FAILURE_MESSAGE } from '@/store/createActionContext';
-import {
-  buildTopics,
-  listTopicTitles,
-  renderCourseDetail,
-} from '@test/modules/courses/courseScreens';
-import { fillField, pressButton, pressControl } from '@test/support/interactions';
+import { fillField, pressButton, pressButtonTwice, pressControl } from '@test/support/interactions';
+import { listTopicTitles } from '@test/support/queries';
+import { buildTopics } from '@test/support/recordBuilders';
+import { renderCourseDetail } from '@test/support/renderCourseDetail';
 
 const SYLLABUS = '# Addressing\n- Subnetting\n- Routing\n# Services\n- DNS';
 
@@ -106,11 +104,7 @@ describe('adding', () => {
 
   test('adds the topics once for a double tap', async () => {
     const { storage } = await reviewSyllabus();
-    const addButton = screen.getByRole('button', { name: 'Add 3 topics' });
-    await act(async () => {
-      fireEvent.press(addButton);
-      fireEvent.press(addButton);
-    });
+    await pressButtonTwice('Add 3 topics');
     expect(storage.readValue('topics')).toHaveLength(3);
   });
 

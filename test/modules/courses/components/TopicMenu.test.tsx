@@ -3,12 +3,10 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { SAVE_FAILURE_MESSAGE } from '@/store/createActionContext';
-import {
-  buildTopics,
-  listTopicTitles,
-  renderCourseDetail,
-} from '@test/modules/courses/courseScreens';
 import { fillField, pressButton, pressControl } from '@test/support/interactions';
+import { listTopicTitles } from '@test/support/queries';
+import { buildTopics } from '@test/support/recordBuilders';
+import { renderCourseDetail } from '@test/support/renderCourseDetail';
 
 const TITLES = ['Subnetting', 'Routing', 'DNS'];
 const DATA = { topics: buildTopics(TITLES) };
