@@ -1,3 +1,7 @@
+import dayjs from 'dayjs';
+import germanLocale from 'dayjs/locale/de';
+import persianLocale from 'dayjs/locale/fa';
+
 import {
   addDays,
   countDaysUntil,
@@ -164,6 +168,22 @@ test('returns Monday in Pacific/Noumea while it is Sunday in UTC', () => {
 
   expect(getCurrentDate()).toBe('2026-03-09');
   expect(getWeekday(getCurrentDate())).toBe(1);
+});
+
+describe('the week of Sunday 2026-03-15', () => {
+  afterEach(() => {
+    dayjs.locale('en');
+  });
+
+  test.each([
+    ['Sunday', 'en'],
+    ['Monday', germanLocale],
+    ['Saturday', persianLocale],
+  ])('is 9–15 March in a locale whose weeks start on %s', (_dayName, locale) => {
+    dayjs.locale(locale);
+
+    expect(getWeek('2026-03-15')).toEqual({ start: '2026-03-09', end: '2026-03-15' });
+  });
 });
 
 test('keeps a date that is picked at 00:30 in Asia/Dhaka', () => {

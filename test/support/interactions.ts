@@ -26,9 +26,10 @@ export async function openTab(name: string) {
   await pressControl(Platform.OS === 'ios' ? 'button' : 'tab', name);
 }
 
+/** Truncates `text` at the input's `maxLength`, as a native input does. */
 export async function fillField(label: string, text: string) {
   const input = screen.getByLabelText(label);
-  await act(async () => fireEvent.changeText(input, text));
+  await act(async () => fireEvent.changeText(input, text.slice(0, input.props.maxLength)));
 }
 
 /** Sets a date field to a YYYY-MM-DD `value`, or a time field to an HH:mm `value`. */

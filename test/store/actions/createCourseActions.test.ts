@@ -94,6 +94,16 @@ describe('deleteCourse', () => {
     });
   });
 
+  test('keeps the color of the other courses', () => {
+    const { actions, getState } = createTestStore({
+      courses: [buildCourse(), buildCourse({ code: 'SEO201', color: 'orange' })],
+    });
+
+    actions.deleteCourse(COURSE_ID);
+
+    expect(getState().courses).toMatchObject([{ color: 'orange' }]);
+  });
+
   test('does not rewrite unchanged collections', () => {
     const { actions, storage } = createTestStore({
       courses: [buildCourse()],

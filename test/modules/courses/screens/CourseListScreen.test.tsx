@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import { fillField, pressButton } from '@test/support/interactions';
 import { listControlNames } from '@test/support/queries';
 import { buildCourse, buildTopic } from '@test/support/recordBuilders';
@@ -20,6 +22,13 @@ function listCardNames() {
 test('lists courses by code with their exam date and progress', async () => {
   await renderApp({ route: '/courses', data: DATA });
   expect(listCardNames()).toEqual([NET_CARD, SEO_CARD]);
+});
+
+test('shows the code, exam date, name and progress on a card', async () => {
+  await renderApp({ route: '/courses', data: DATA });
+  expect(screen.getByRole('button', { name: NET_CARD })).toHaveTextContent(
+    /NET101.*Exam Fri, 20 Mar.*Networking.*1\/2 completed/,
+  );
 });
 
 test('opens Course Detail from a card', async () => {

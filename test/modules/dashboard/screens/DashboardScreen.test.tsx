@@ -29,6 +29,13 @@ describe('exams', () => {
     ]);
   });
 
+  test('shows the name, code, exam date and countdown on a card', async () => {
+    await renderApp({ data: DATA });
+    expect(screen.getByRole('button', { name: /^NET101,/ })).toHaveTextContent(
+      /Networking.*NET101.*Fri, 20 Mar.*10 days left/,
+    );
+  });
+
   test('shows an exam today as urgent and a passed one as muted', async () => {
     const courses = [
       buildCourse({ examDate: '2026-03-10' }),
@@ -69,6 +76,14 @@ describe('progress', () => {
       },
     });
     expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+  });
+
+  test('fills the weekly bar to the logged percentage', async () => {
+    const sessions = [buildSession({ minutes: 240 })];
+    await renderApp({ data: { ...DATA, sessions, settings: buildSettings(600) } });
+    expect(screen.getByRole('progressbar', { name: 'This week' })).toHaveAccessibilityValue({
+      now: 40,
+    });
   });
 
   test('opens Study at the current week', async () => {

@@ -31,6 +31,13 @@ describe('list', () => {
     ]);
   });
 
+  test('shows the course code, date, title and preview on a card', async () => {
+    await openNotes();
+    expect(screen.getByRole('button', { name: /^Subnetting basics/ })).toHaveTextContent(
+      /NET101.*Mon, 1 Dec 2025.*Subnetting basics.*Borrow host bits/,
+    );
+  });
+
   test('mounts about one screen of rows for 2,000 notes', async () => {
     await openNotes({ notes: createRange(0, 2000).map(() => buildNote({ title: 'Routing' })) });
     expect(screen.getByText('2,000 notes')).toBeOnTheScreen();

@@ -81,9 +81,13 @@ describe('12-hour time format', () => {
     expect(getButton('Start time')).toHaveTextContent(/2:00\sPM/);
   });
 
-  test('applies to both timetable views', async () => {
+  test('applies to the timetable list', async () => {
     await openTab('Timetable');
     expect(screen.getByText('2:00 PM')).toBeOnTheScreen();
+  });
+
+  test('applies to the week grid', async () => {
+    await openTab('Timetable');
     await pressControl('radio', 'Week');
     expect(getButton(/^NET101,.*2:00\sPM/)).toBeOnTheScreen();
     expect(screen.queryAllByText(/14:00/, { includeHiddenElements: true })).toHaveLength(0);

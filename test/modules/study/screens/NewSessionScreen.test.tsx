@@ -63,6 +63,21 @@ describe('saving a session', () => {
     ]);
   });
 
+  test('orders the course options by code', async () => {
+    await openForm({ data: { courses: [buildCourse(), buildCourse({ code: 'ANA140' })] } });
+    await pressButton('Course');
+    expect(listControlNames('radio', /Networking/)).toEqual([
+      'ANA140, Networking',
+      'NET101, Networking',
+    ]);
+  });
+
+  test('closes an unchanged form without a question', async () => {
+    const { getPathname } = await openForm();
+    await pressButton('Cancel');
+    expect(getPathname()).toBe('/study');
+  });
+
   test('asks before the system Back discards an edited form', async () => {
     const { getPathname } = await openForm();
     await fillField('Note', 'Past papers');

@@ -27,6 +27,20 @@ describe('week', () => {
     expect(listControlNames('button', /^General/)).toEqual(['General, Mon · Flashcards']);
   });
 
+  test('fills the target bar to the logged percentage', async () => {
+    await openStudy(data);
+    expect(screen.getByRole('progressbar', { name: 'Weekly target' })).toHaveAccessibilityValue({
+      now: 15,
+    });
+  });
+
+  test('shows the course, day, note and duration in a row', async () => {
+    await openStudy(data);
+    expect(screen.getByRole('button', { name: /^General/ })).toHaveTextContent(
+      /General.*Mon · Flashcards.*1 h 30 min/,
+    );
+  });
+
   test('names each day bar by its day and duration', async () => {
     await openStudy(data);
     const bars = screen.getAllByRole('img', { name: /day, / });
@@ -113,6 +127,21 @@ describe('target', () => {
     const { storage } = await enterTarget('169');
     await pressButton('Save');
     expect(screen.getByRole('alert', { name: /^Enter hours from 0 to 168/ })).toBeOnTheScreen();
+    expect(storage.writtenKeys).toEqual([]);
+  });
+
+  test('asks before a tap outside discards an edit', async () => {
+    await enterTarget('12');
+    await pressButton('Close');
+    expect(screen.getByRole('alert', { name: 'Discard changes?' })).toBeOnTheScreen();
+    expect(screen.getByLabelText('Hours per week')).toHaveDisplayValue('12');
+  });
+
+  test('closes without saving after a tap outside and Discard', async () => {
+    const { storage } = await enterTarget('12');
+    await pressButton('Close');
+    await pressButton('Discard');
+    expect(screen.queryByLabelText('Hours per week')).not.toBeOnTheScreen();
     expect(storage.writtenKeys).toEqual([]);
   });
 

@@ -46,6 +46,23 @@ describe('list', () => {
     expect(screen.getAllByText('No classes')).toHaveLength(6);
   });
 
+  test('lists each class under its day, by start time', async () => {
+    await openTimetable([buildSlot({ day: 3 }), buildSlot(), buildSlot({ startTime: '08:00' })]);
+    const labels = screen.getAllByText(/^(Tuesday|Wednesday|08:00|09:00)$/);
+    expect(labels.map((label) => label.props.children)).toEqual([
+      'Tuesday',
+      '08:00',
+      '09:00',
+      'Wednesday',
+      '09:00',
+    ]);
+  });
+
+  test('shows the times, course code, room and type in a row', async () => {
+    await openTimetable([buildSlot()]);
+    expect(screen.root).toHaveTextContent(/09:00.*10:30.*NET101 · Lab 2 · Lecture/);
+  });
+
   test('warns on both overlapping classes', async () => {
     await openTimetable([buildSlot(), buildSlot({ courseId: 'seo201' })]);
     expect(screen.getByRole('button', { name: /^NET101/ })).toHaveTextContent(
