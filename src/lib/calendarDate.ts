@@ -1,6 +1,7 @@
 import dayjs, { type Dayjs } from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 
+import { DATE_PATTERN_SOURCE } from '@/lib/datePattern';
 import { DAYS_PER_WEEK, WEEKDAYS, type Weekday } from '@/lib/weekday';
 
 dayjs.extend(utc);
@@ -12,17 +13,10 @@ export type CalendarDate = string;
 export type DateRange = { start: CalendarDate; end: CalendarDate };
 
 const DATE_FORMAT = 'YYYY-MM-DD';
-/** Requires a year from 1000, because dayjs parses years 0 to 99 as 1900 to 1999. */
-const DATE_PATTERN = /^[1-9]\d{3}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])$/;
-const SHORTEST_MONTH_DAY_COUNT = 28;
+const DATE_PATTERN = new RegExp(`^${DATE_PATTERN_SOURCE}$`);
 
-/** Runs for each stored date at launch, so it avoids the cost of creating a Dayjs object. */
 export function isCalendarDate(value: unknown): value is CalendarDate {
-  if (typeof value !== 'string' || !DATE_PATTERN.test(value)) {
-    return false;
-  }
-  const dayOfMonth = Number(value.slice(-2));
-  return dayOfMonth <= SHORTEST_MONTH_DAY_COUNT || new Date(value).getUTCDate() === dayOfMonth;
+  return typeof value === 'string' && DATE_PATTERN.test(value);
 }
 
 /** Parses in UTC, where each day has 24 hours, so daylight saving cannot affect arithmetic. */

@@ -1,15 +1,14 @@
-import { isCalendarDate } from '@/lib/calendarDate';
+import { DATE_PATTERN_SOURCE } from '@/lib/datePattern';
 
 /** An ISO 8601 instant in UTC. String order is chronological order. */
 export type Timestamp = string;
 
-const TIMESTAMP_PATTERN = /^.{10}T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d{3})?Z$/;
+const TIME_PATTERN = /(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d{3})?/;
+const TIMESTAMP_PATTERN = new RegExp(`^${DATE_PATTERN_SOURCE}T${TIME_PATTERN.source}Z$`);
 
 /** Avoids `Date.parse`, which accepts 30 February and, in some engines, text such as "Lab 2". */
 export function isTimestamp(value: unknown): value is Timestamp {
-  return (
-    typeof value === 'string' && TIMESTAMP_PATTERN.test(value) && isCalendarDate(value.slice(0, 10))
-  );
+  return typeof value === 'string' && TIMESTAMP_PATTERN.test(value);
 }
 
 export function getCurrentTimestamp(): Timestamp {

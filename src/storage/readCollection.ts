@@ -9,6 +9,12 @@ type CollectionContents<Item> = {
   invalidCount: number | null;
 };
 
+function removeDuplicateRecords<Item extends { id: string }>(records: Item[]): Item[] {
+  const ids = new Set(records.map((record) => record.id));
+  // Set.delete returns true only for the first record with each ID.
+  return ids.size === records.length ? records : records.filter((record) => ids.delete(record.id));
+}
+
 export function readCollection<Item extends { id: string }>(
   storage: KeyValueStorage,
   key: keyof Collections,
@@ -18,11 +24,6 @@ export function readCollection<Item extends { id: string }>(
   if (!Array.isArray(values)) {
     return { records: [], invalidCount: null };
   }
-  const recordsById = new Map<string, Item>();
-  for (const value of values) {
-    if (isValidRecord(value) && !recordsById.has(value.id)) {
-      recordsById.set(value.id, value);
-    }
-  }
-  return { records: [...recordsById.values()], invalidCount: values.length - recordsById.size };
+  const records = removeDuplicateRecords(values.filter(isValidRecord));
+  return { records, invalidCount: values.length - records.length };
 }
