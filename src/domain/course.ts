@@ -56,7 +56,7 @@ export function validateCourse(
   courses: readonly Course[],
 ): FieldErrors<CourseInput> {
   const { code, name, description, examDate } = normalizeCourse(input);
-  const isDuplicateCode = courses.some((course) => course.id !== courseId && course.code === code);
+  const isDuplicateCode = courses.some((course) => course.code === code && course.id !== courseId);
   return {
     code: isDuplicateCode
       ? 'A course with this code already exists'
