@@ -5,6 +5,7 @@ import { SheetRows } from '@/components/overlay/SheetRows';
 import { Icon } from '@/components/ui/Icon';
 import { getRowAccessibleName, ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import { Touchable } from '@/components/ui/Touchable';
+import { useDeferredTail } from '@/components/ui/useDeferredTail';
 
 export type SheetOption<Value> = Omit<ListRowProps, 'children'> & { value: Value };
 
@@ -16,6 +17,9 @@ type OptionSheetProps<Value> = {
   onClose: () => void;
 };
 
+/** Enough to fill the sheet to its maximum height, so that later rows do not resize it. */
+const INITIAL_OPTION_COUNT = 12;
+
 export function OptionSheet<Value extends string | null>({
   title,
   options,
@@ -23,6 +27,8 @@ export function OptionSheet<Value extends string | null>({
   onSelect,
   onClose,
 }: OptionSheetProps<Value>): ReactNode {
+  const mountedOptions = useDeferredTail(options, INITIAL_OPTION_COUNT);
+
   function handleSelect(value: Value): void {
     onClose();
     onSelect(value);
@@ -31,7 +37,7 @@ export function OptionSheet<Value extends string | null>({
   return (
     <Overlay variant="sheet" title={title} onClose={onClose}>
       <SheetRows>
-        {options.map(({ value, ...row }) => (
+        {mountedOptions.map(({ value, ...row }) => (
           <Touchable
             key={String(value)}
             role="radio"

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { CourseTag } from '@/components/course/CourseTag';
 import { ROUTES } from '@/components/navigation/routes';
@@ -17,9 +17,13 @@ import {
   type TopicCounts,
 } from '@/modules/courses/model/topicProgress';
 
-type CourseListItemProps = { course: Course; topicCounts: TopicCounts; today: CalendarDate };
+type CourseListItemProps = TopicCounts & { course: Course; today: CalendarDate };
 
-export function CourseListItem({ course, topicCounts, today }: CourseListItemProps): ReactNode {
+export const CourseListItem = memo(function CourseListItem({
+  course,
+  today,
+  ...topicCounts
+}: CourseListItemProps): ReactNode {
   const examText = formatExamDate(course, today);
   const progressText = formatTopicProgress(topicCounts);
   return (
@@ -55,4 +59,4 @@ export function CourseListItem({ course, topicCounts, today }: CourseListItemPro
       </Row>
     </PressableCard>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 
 import { ScreenList } from '@/components/layout/ScreenList';
 import { ScreenToolbar } from '@/components/layout/ScreenToolbar';
@@ -18,7 +18,11 @@ export function SearchableCourseList({ courses }: { courses: readonly Course[] }
   const topicsByCourseId = useTopicsByCourseId();
   const today = useCurrentDate();
   const [query, setQuery] = useState('');
-  const matchingCourses = searchCourses(courses, query);
+  const deferredQuery = useDeferredValue(query);
+  const matchingCourses = useMemo(
+    () => searchCourses(courses, deferredQuery),
+    [courses, deferredQuery],
+  );
   const firstArchivedCourse = matchingCourses.find((course) => !isActiveCourse(course));
 
   return (
@@ -40,7 +44,7 @@ export function SearchableCourseList({ courses }: { courses: readonly Course[] }
             {course === firstArchivedCourse && <SectionHeader title="Archived" />}
             <CourseListItem
               course={course}
-              topicCounts={countTopics(topicsByCourseId.get(course.id))}
+              {...countTopics(topicsByCourseId.get(course.id))}
               today={today}
             />
           </>

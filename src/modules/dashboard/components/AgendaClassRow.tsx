@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ROUTES } from '@/components/navigation/routes';
@@ -16,7 +16,7 @@ import { ClassCaption } from '@/modules/timetable/components/ClassCaption';
 import { ClassRow } from '@/modules/timetable/components/ClassRow';
 import { SPACING } from '@/theme/tokens';
 
-export function AgendaClassRow({
+export const AgendaClassRow = memo(function AgendaClassRow({
   slot,
   course,
   timing,
@@ -60,7 +60,7 @@ export function AgendaClassRow({
     case 'later':
       return <ClassRow {...rowProps} />;
   }
-}
+});
 
 const styles = StyleSheet.create({
   progress: { marginTop: SPACING.sm },

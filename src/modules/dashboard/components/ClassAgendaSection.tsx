@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { ROUTES } from '@/components/navigation/routes';
 import { Column } from '@/components/ui/Column';
@@ -13,7 +13,11 @@ import { createClassAgenda, type AgendaClass } from '@/modules/dashboard/model/c
 import { useScheduledClasses } from '@/modules/timetable/hooks/useScheduledClasses';
 import { useCurrentTime } from '@/services/clock';
 
-export function ClassAgendaSection({ today }: { today: CalendarDate }): ReactNode {
+export const ClassAgendaSection = memo(function ClassAgendaSection({
+  today,
+}: {
+  today: CalendarDate;
+}): ReactNode {
   const classes = useScheduledClasses();
   const currentTime = useCurrentTime();
   const { todayClasses, nextClassDay } = createClassAgenda(classes, getWeekday(today), currentTime);
@@ -52,4 +56,4 @@ export function ClassAgendaSection({ today }: { today: CalendarDate }): ReactNod
       )}
     </>
   );
-}
+});

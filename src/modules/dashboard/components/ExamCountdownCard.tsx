@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { ROUTES } from '@/components/navigation/routes';
 import { Column } from '@/components/ui/Column';
@@ -19,18 +19,17 @@ import { formatExamPace } from '@/modules/courses/model/formatExamPace';
 import { getCompletionPercent, type TopicCounts } from '@/modules/courses/model/topicProgress';
 import { CountdownFigure } from '@/modules/dashboard/components/CountdownFigure';
 
-type ExamCountdownCardProps = {
+type ExamCountdownCardProps = TopicCounts & {
   countdown: ExamCountdown;
-  topicCounts: TopicCounts;
   isLarge: boolean;
   today: CalendarDate;
 };
 
-export function ExamCountdownCard({
+export const ExamCountdownCard = memo(function ExamCountdownCard({
   countdown,
-  topicCounts,
   isLarge,
   today,
+  ...topicCounts
 }: ExamCountdownCardProps): ReactNode {
   const columnStyle = useTextColumnStyle();
   const { course, examDate, daysLeft } = countdown;
@@ -83,4 +82,4 @@ export function ExamCountdownCard({
       )}
     </PressableCard>
   );
-}
+});

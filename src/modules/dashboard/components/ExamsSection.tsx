@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 
 import { ROUTES } from '@/components/navigation/routes';
 import { Column } from '@/components/ui/Column';
@@ -21,8 +21,9 @@ const COLLAPSED_EXAM_COUNT = 3;
 export function ExamsSection({ courses, today }: ExamsSectionProps): ReactNode {
   const topicsByCourseId = useTopicsByCourseId();
   const [isExpanded, setIsExpanded] = useState(false);
+  const isListExpanded = useDeferredValue(isExpanded);
   const countdowns = useMemo(() => listExamCountdowns(courses, today), [courses, today]);
-  const visibleCountdowns = isExpanded ? countdowns : countdowns.slice(0, COLLAPSED_EXAM_COUNT);
+  const visibleCountdowns = isListExpanded ? countdowns : countdowns.slice(0, COLLAPSED_EXAM_COUNT);
 
   return (
     <Column>
@@ -50,7 +51,7 @@ export function ExamsSection({ courses, today }: ExamsSectionProps): ReactNode {
           <ExamCountdownCard
             key={countdown.course.id}
             countdown={countdown}
-            topicCounts={countTopics(topicsByCourseId.get(countdown.course.id))}
+            {...countTopics(topicsByCourseId.get(countdown.course.id))}
             isLarge={index === 0 && countdown.daysLeft >= 0}
             today={today}
           />

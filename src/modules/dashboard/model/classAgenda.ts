@@ -19,13 +19,17 @@ type ClassAgenda = {
   nextClassDay: ClassDay | null;
 };
 
+/** Shared objects, so that a memoized row does not render again while its phase is unchanged. */
+const FINISHED_TIMING: ClassTiming = { phase: 'finished' };
+const LATER_TIMING: ClassTiming = { phase: 'later' };
+
 function getTiming(
   { startTime, endTime }: TimeRange,
   time: ClockTime,
   nextStartTime: ClockTime | undefined,
 ): ClassTiming {
   if (endTime <= time) {
-    return { phase: 'finished' };
+    return FINISHED_TIMING;
   }
   if (startTime <= time) {
     const percent = calculatePercent(
@@ -36,7 +40,7 @@ function getTiming(
   }
   return startTime === nextStartTime
     ? { phase: 'next', minutesUntilStart: countMinutesBetween(time, startTime) }
-    : { phase: 'later' };
+    : LATER_TIMING;
 }
 
 function formatRelativeDay(day: Weekday, currentDay: Weekday): string {
@@ -59,7 +63,7 @@ function findNextClassDay(
     title: formatRelativeDay(day, currentDay),
     classes: classes
       .filter(({ slot }) => slot.day === day)
-      .map((scheduledClass) => ({ ...scheduledClass, timing: { phase: 'later' } })),
+      .map((scheduledClass) => ({ ...scheduledClass, timing: LATER_TIMING })),
   };
 }
 

@@ -23,7 +23,7 @@ export function CurrentTimeLine({ hourRange, timeFormat }: CurrentTimeLineProps)
       accessible
       role="img"
       aria-label={`Now, ${formatClockTime(currentTime, timeFormat)}`}
-      style={[styles.line, { top: getMinuteOffset(minuteOfDay, hourRange) }]}
+      style={[styles.line, { top: getMinuteOffset(minuteOfDay, hourRange.startHour) }]}
     />
   );
 }

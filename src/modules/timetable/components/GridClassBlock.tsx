@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { ROUTES } from '@/components/navigation/routes';
@@ -7,13 +7,13 @@ import { ChartLabel, useChartFontScale } from '@/components/ui/ChartLabel';
 import { Touchable } from '@/components/ui/Touchable';
 import type { TimeFormat } from '@/lib/clockTime';
 import { getMinuteOffset } from '@/modules/timetable/components/gridMetrics';
-import type { GridBlock, HourRange } from '@/modules/timetable/model/gridLayout';
+import type { GridBlock } from '@/modules/timetable/model/gridLayout';
 import { getClassAccessibleName } from '@/modules/timetable/model/scheduledClass';
 import { useTheme } from '@/theme/theme';
 import { BORDER_WIDTH, RADIUS, SPACING } from '@/theme/tokens';
 import { TEXT_VARIANTS } from '@/theme/typography';
 
-type GridClassBlockProps = { block: GridBlock; hourRange: HourRange; timeFormat: TimeFormat };
+type GridClassBlockProps = GridBlock & { startHour: number; timeFormat: TimeFormat };
 
 const LETTER_BEFORE_DIGIT = /([A-Z])(?=\d)/;
 const MAX_CODE_LINE_COUNT = 3;
@@ -23,11 +23,15 @@ function insertBreakOpportunity(code: string): string {
   return code.replace(LETTER_BEFORE_DIGIT, '$1\u200B');
 }
 
-export function GridClassBlock({ block, hourRange, timeFormat }: GridClassBlockProps): ReactNode {
+export const GridClassBlock = memo(function GridClassBlock({
+  startHour,
+  timeFormat,
+  ...block
+}: GridClassBlockProps): ReactNode {
   const { slot, course, columnIndex, columnCount } = block;
   const backgroundColor = useTheme().colors.container[course.color];
-  const top = getMinuteOffset(block.startMinute, hourRange);
-  const height = getMinuteOffset(block.endMinute, hourRange) - top;
+  const top = getMinuteOffset(block.startMinute, startHour);
+  const height = getMinuteOffset(block.endMinute, startHour) - top;
   const bounds: ViewStyle = {
     top,
     height,
@@ -67,7 +71,7 @@ export function GridClassBlock({ block, hourRange, timeFormat }: GridClassBlockP
       </View>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   target: { position: 'absolute', minWidth: 0, minHeight: 0, padding: BORDER_WIDTH.regular },

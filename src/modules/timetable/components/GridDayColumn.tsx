@@ -1,17 +1,14 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
-import { ROUTES } from '@/components/navigation/routes';
-import { formatClockTime, fromMinuteOfDay, type TimeFormat } from '@/lib/clockTime';
+import { useDeferredTail } from '@/components/ui/useDeferredTail';
+import { fromMinuteOfDay, type TimeFormat } from '@/lib/clockTime';
 import { MINUTES_PER_HOUR } from '@/lib/duration';
-import { formatWeekday } from '@/lib/weekday';
 import { CurrentTimeLine } from '@/modules/timetable/components/CurrentTimeLine';
 import { GridClassBlock } from '@/modules/timetable/components/GridClassBlock';
-import { getDayWidthStyle, HOUR_HEIGHT } from '@/modules/timetable/components/gridMetrics';
+import { GridHourCell } from '@/modules/timetable/components/GridHourCell';
+import { getDayWidthStyle } from '@/modules/timetable/components/gridMetrics';
 import { listHours, type GridDay, type HourRange } from '@/modules/timetable/model/gridLayout';
-import { createStylesHook } from '@/theme/createStylesHook';
-import { BORDER_WIDTH } from '@/theme/tokens';
 
 type GridDayColumnProps = {
   gridDay: GridDay;
@@ -20,31 +17,27 @@ type GridDayColumnProps = {
   isToday: boolean;
 };
 
+const INITIAL_BLOCK_COUNT = 6;
+
 export function GridDayColumn({
   gridDay,
   hourRange,
   timeFormat,
   isToday,
 }: GridDayColumnProps): ReactNode {
-  const styles = useStyles();
-  const { day, blocks } = gridDay;
+  const { day } = gridDay;
+  const blocks = useDeferredTail(gridDay.blocks, INITIAL_BLOCK_COUNT);
   const startTimes = listHours(hourRange).map((hour) => fromMinuteOfDay(hour * MINUTES_PER_HOUR));
   return (
     <View style={getDayWidthStyle(gridDay)}>
       {startTimes.map((startTime) => (
-        <Pressable
-          key={startTime}
-          role="button"
-          aria-label={`New class on ${formatWeekday(day)} at ${formatClockTime(startTime, timeFormat)}`}
-          onPress={() => router.navigate(ROUTES.newSlot({ day, startTime }))}
-          style={({ pressed }) => [styles.hourCell, pressed && styles.pressedCell]}
-        />
+        <GridHourCell key={startTime} day={day} startTime={startTime} timeFormat={timeFormat} />
       ))}
       {blocks.map((block) => (
         <GridClassBlock
           key={block.slot.id}
-          block={block}
-          hourRange={hourRange}
+          {...block}
+          startHour={hourRange.startHour}
           timeFormat={timeFormat}
         />
       ))}
@@ -52,12 +45,3 @@ export function GridDayColumn({
     </View>
   );
 }
-
-const useStyles = createStylesHook((colors) => ({
-  hourCell: {
-    height: HOUR_HEIGHT,
-    borderTopWidth: BORDER_WIDTH.regular,
-    borderColor: colors.border,
-  },
-  pressedCell: { backgroundColor: colors.container.primary },
-}));

@@ -1,16 +1,12 @@
-import { router } from 'expo-router';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ScreenList } from '@/components/layout/ScreenList';
-import { ROUTES } from '@/components/navigation/routes';
-import { CardSeparator } from '@/components/ui/CardSeparator';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { groupBy } from '@/lib/arrays';
 import { formatWeekday, WEEKDAYS, type Weekday } from '@/lib/weekday';
-import { ClassCaption } from '@/modules/timetable/components/ClassCaption';
-import { ClassRow } from '@/modules/timetable/components/ClassRow';
+import { TimetableListItem } from '@/modules/timetable/components/TimetableListItem';
 import {
   findOverlappingClasses,
   formatOverlapWarning,
@@ -49,19 +45,7 @@ export function TimetableList({ classes, currentDay, header }: TimetableListProp
 
   function renderClass({ slot, course }: ScheduledClass): ReactElement {
     const warning = formatOverlapWarning(findOverlappingClasses(slot, classes));
-    return (
-      <>
-        <ClassRow
-          slot={slot}
-          course={course}
-          accessibleStatus={warning}
-          onPress={() => router.navigate(ROUTES.editSlot(slot.id))}
-        >
-          {warning !== undefined && <ClassCaption icon="warning" tone="warning" text={warning} />}
-        </ClassRow>
-        <CardSeparator />
-      </>
-    );
+    return <TimetableListItem slot={slot} course={course} warning={warning} />;
   }
 
   return (

@@ -2,7 +2,7 @@ import type { ViewStyle } from 'react-native';
 
 import type { TimeFormat } from '@/lib/clockTime';
 import { MINUTES_PER_HOUR } from '@/lib/duration';
-import type { GridDay, HourRange } from '@/modules/timetable/model/gridLayout';
+import type { GridDay } from '@/modules/timetable/model/gridLayout';
 
 /** A quarter of an hour fits one caption line. */
 export const HOUR_HEIGHT = 72;
@@ -22,6 +22,6 @@ export function getDayWidthStyle(gridDay: GridDay): ViewStyle {
 }
 
 /** Returns the distance of `minuteOfDay` from the top of the grid. */
-export function getMinuteOffset(minuteOfDay: number, { startHour }: HourRange): number {
+export function getMinuteOffset(minuteOfDay: number, startHour: number): number {
   return (minuteOfDay / MINUTES_PER_HOUR - startHour) * HOUR_HEIGHT;
 }
