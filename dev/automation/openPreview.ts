@@ -13,7 +13,7 @@ const ACTION_TIMEOUT_MS = 30_000;
 
 type PreviewOptions = Pick<
   BrowserContextOptions,
-  'colorScheme' | 'deviceScaleFactor' | 'reducedMotion' | 'viewport'
+  'colorScheme' | 'deviceScaleFactor' | 'reducedMotion' | 'timezoneId' | 'viewport'
 > & {
   /** The initial text of each storage key. */
   storageEntries?: Record<string, string>;
