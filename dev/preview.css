@@ -3,6 +3,15 @@
   scrollbar-width: none;
 }
 
+/*
+ * Keeps the layout of a covered screen, as the native stack does. Under the web stack's
+ * display: none, FlashList measures each row as 0 high and mounts far too many.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .picker-input {
   padding: 12px;
   border: 1px solid gray;
