@@ -19,7 +19,7 @@ jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: () => null,
-  DateTimePickerAndroid: { open: jest.fn() },
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
 
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');

@@ -28,7 +28,10 @@ export function AndroidDateTimePicker({
     });
   });
 
-  useEffect(() => openDialog(), []);
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
 
   return null;
 }

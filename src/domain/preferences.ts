@@ -1,7 +1,7 @@
 import { TIME_FORMATS, type TimeFormat } from '@/lib/clockTime';
 import { isObject, isOneOf } from '@/lib/typeGuards';
 
-export const APPEARANCES = ['system', 'light', 'dark'] as const;
+const APPEARANCES = ['system', 'light', 'dark'] as const;
 export type AppearancePreference = (typeof APPEARANCES)[number];
 
 export const TIMETABLE_VIEWS = ['list', 'week'] as const;

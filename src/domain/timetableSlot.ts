@@ -32,17 +32,6 @@ export function createSlot(slotId: string, day: Weekday, input: SlotInput): Time
 }
 
 /** Compares every field except `id`. */
-export function isDuplicateSlot(first: TimetableSlot, second: TimetableSlot): boolean {
-  return (
-    first.courseId === second.courseId &&
-    first.day === second.day &&
-    first.startTime === second.startTime &&
-    first.endTime === second.endTime &&
-    first.room === second.room &&
-    first.kind === second.kind
-  );
-}
-
 export function validateSlot(input: SlotInput, courses: readonly Course[]): FieldErrors<SlotInput> {
   return {
     courseId: validateCourseId(input.courseId, courses),

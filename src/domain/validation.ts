@@ -11,6 +11,7 @@ type TextRule = {
 
 const LINE_BREAKS_AND_TABS = /[\r\n\t\u2028\u2029]+/g;
 const CARRIAGE_RETURN = /\r\n?/g;
+const VISIBLE_CHARACTER = /[^\s\p{Cf}]/u;
 const ZERO_WIDTH_SPACE = '\u200B';
 
 export function normalizeLine(text: string): string {
@@ -22,10 +23,10 @@ export function normalizeMultilineText(text: string): string {
 }
 
 export function validateText(normalizedText: string, rule: TextRule): string | undefined {
-  const { length } = normalizedText;
-  if (length === 0) {
+  if (!VISIBLE_CHARACTER.test(normalizedText) && rule.requiredMessage !== undefined) {
     return rule.requiredMessage;
   }
+  const { length } = normalizedText;
   if (length > rule.maxLength) {
     return `Use ${formatInteger(rule.maxLength)} characters or fewer (now ${formatInteger(length)})`;
   }

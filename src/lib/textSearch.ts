@@ -1,21 +1,29 @@
-export type TextSegment = { text: string; isMatch: boolean };
+type TextSegment = { text: string; isMatch: boolean };
 
 const ACCENTED_LATIN_LETTER = /[\u00C0-\u024F\u1E00-\u1EFF]/g;
 const WHITESPACE = /\s+/;
 const MICRO_SIGN = '\u00B5';
 const GREEK_SMALL_MU = '\u03BC';
 
+/** Latin letters that have no Unicode decomposition. */
+const BASE_LETTERS: Record<string, string> = { đ: 'd', ı: 'i', ł: 'l', ø: 'o' };
+
+function toBaseLetter(letter: string): string {
+  const baseLetter = letter.normalize('NFD').charAt(0).toLowerCase();
+  return BASE_LETTERS[baseLetter] ?? baseLetter;
+}
+
 /**
  * Removes case in every script, and accents from Latin letters. Each index in the result is also
- * the index of the same character in `text.normalize()`.
+ * the index of the same character in `text.normalize()`, so "ß" does not become "ss".
  */
 export function foldText(text: string): string {
   return text
     .normalize()
-    .replace(ACCENTED_LATIN_LETTER, (letter) => letter.normalize('NFD').charAt(0))
+    .replace(ACCENTED_LATIN_LETTER, toBaseLetter)
     .toLowerCase()
     .replaceAll('ς', 'σ')
-    .replaceAll('ı', 'i')
+
     .replaceAll(MICRO_SIGN, GREEK_SMALL_MU);
 }
 

@@ -9,7 +9,7 @@ import type { KeyValueStorage } from '@/storage/KeyValueStorage';
 import { backUpCorruptKeys } from '@/storage/recovery';
 import type { StoredData } from '@/storage/storedData';
 
-export type LoadResult =
+type LoadResult =
   | { status: 'loaded'; data: StoredData }
   | { status: 'corrupt'; report: StorageReport; preferences: Preferences }
   | { status: 'newer_version' };

@@ -13,7 +13,7 @@ export type StoreState = StoredData & {
   selectedWeekStart: CalendarDate | null;
 };
 
-/** With any status other than `saved`, neither the state nor the stored data has changed. */
+/** With any status other than `saved`, no collection has changed, in the state or in storage. */
 export type ActionResult =
   | { status: 'saved' }
   | { status: 'invalid'; errors: Record<string, string | undefined> }

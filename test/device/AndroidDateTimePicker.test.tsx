@@ -6,7 +6,7 @@ import type { DateTimePickerProps } from '@/services/Services';
 import { setTimeZone } from '@test/support/setTimeZone';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
-  DateTimePickerAndroid: { open: jest.fn() },
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
 
 const CHANGE_EVENT = { nativeEvent: { timestamp: 0, utcOffset: 0 } };
@@ -80,4 +80,11 @@ test('does not reopen the dialog on a re-render', () => {
   const { props } = renderPicker();
   screen.rerender(<AndroidDateTimePicker {...props} onConfirm={jest.fn()} />);
   expect(openDialog).toHaveBeenCalledTimes(1);
+});
+
+test('closes the dialog on unmount', () => {
+  renderPicker({ mode: 'time', value: '09:00' });
+  jest.mocked(DateTimePickerAndroid.dismiss).mockClear();
+  screen.unmount();
+  expect(DateTimePickerAndroid.dismiss).toHaveBeenCalledWith('time');
 });

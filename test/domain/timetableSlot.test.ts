@@ -1,10 +1,4 @@
-import {
-  createSlot,
-  isDuplicateSlot,
-  isTimetableSlot,
-  validateSlot,
-  type SlotInput,
-} from '@/domain/timetableSlot';
+import { createSlot, isTimetableSlot, validateSlot, type SlotInput } from '@/domain/timetableSlot';
 import { buildCourse, buildSlot } from '@test/support/recordBuilders';
 
 function validateFields(fields: Partial<SlotInput>) {
@@ -65,22 +59,5 @@ describe('isTimetableSlot', () => {
     { kind: 'seminar' },
   ])('rejects %p', (fields) => {
     expect(isTimetableSlot({ ...buildSlot(), ...fields })).toBe(false);
-  });
-});
-
-describe('isDuplicateSlot', () => {
-  test('ignores id', () => {
-    expect(isDuplicateSlot(buildSlot({ id: 'a' }), buildSlot({ id: 'b' }))).toBe(true);
-  });
-
-  test.each([
-    { courseId: 'other' },
-    { day: 3 },
-    { startTime: '08:00' },
-    { endTime: '11:00' },
-    { room: 'B12' },
-    { kind: 'lab' },
-  ] as const)('detects the difference %p', (fields) => {
-    expect(isDuplicateSlot(buildSlot(), buildSlot(fields))).toBe(false);
   });
 });

@@ -45,3 +45,8 @@ test('hasErrors counts only fields with a message', () => {
     true,
   ]);
 });
+
+test('validateText treats text of only invisible characters as blank', () => {
+  const rule = { maxLength: 10, requiredMessage: 'Enter a title' };
+  expect(validateText('\u200E \u2060', rule)).toBe('Enter a title');
+});

@@ -15,5 +15,6 @@ export function useDefaultCourseId(): string | null {
   if (!firstCourse) {
     return null;
   }
-  return secondCourse ? '' : firstCourse.id;
+  // The student asked for an archived course, so another one is not chosen in its place.
+  return routeCourse || secondCourse ? '' : firstCourse.id;
 }

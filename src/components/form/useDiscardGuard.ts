@@ -13,7 +13,7 @@ type DiscardGuardOptions = {
 };
 
 /** Runs `action`, and calls `onSaved` if it saves. After that, further calls do nothing. */
-export type RunFinalAction = (action: () => ActionResult, onSaved: () => void) => void;
+type RunFinalAction = (action: () => ActionResult, onSaved: () => void) => void;
 
 /** Asks before Cancel, Back or a swipe removes a dirty screen, until its final action has saved. */
 export function useDiscardGuard({
@@ -37,8 +37,11 @@ export function useDiscardGuard({
         cancelLabel: 'Keep editing',
         confirmLabel: 'Discard',
         onConfirm: () => {
-          onDiscard?.();
-          navigation.dispatch(data.action);
+          if (!isFinishedRef.current) {
+            isFinishedRef.current = true;
+            onDiscard?.();
+            navigation.dispatch(data.action);
+          }
         },
       });
     }

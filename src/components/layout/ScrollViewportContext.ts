@@ -3,7 +3,7 @@ import type { View } from 'react-native';
 
 import { useRequiredContext } from '@/services/useRequiredContext';
 
-export type ScrollViewport = {
+type ScrollViewport = {
   /** The visible height, which shrinks when the keyboard opens. Null before the first layout. */
   viewportHeight: number | null;
   scrollIntoView: (view: View | null) => void;

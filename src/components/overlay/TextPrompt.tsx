@@ -2,8 +2,8 @@ import { useEffect, useImperativeHandle, useRef, useState, type ReactNode, type 
 
 import type { FieldHandle } from '@/components/form/fieldTypes';
 import { TextField, type TextFieldOptions } from '@/components/form/TextField';
+import { DiscardQuestion } from '@/components/overlay/DiscardQuestion';
 import { OverlayButtons } from '@/components/overlay/OverlayButtons';
-import { Text } from '@/components/ui/Text';
 
 export type TextPromptHandle = {
   /** Calls `onCancel`, after an inline question if the text was edited. */
@@ -42,9 +42,16 @@ export function TextPrompt({
   const [isErrorVisible, setIsErrorVisible] = useState(initialValue !== '' && error !== undefined);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
-  useImperativeHandle(ref, () => ({
-    requestClose: text === initialValue ? onCancel : () => setIsConfirmingDiscard(true),
-  }));
+  function requestClose(): void {
+    // The text of a destructive prompt is only a confirmation, so nothing is lost with it.
+    if (isDestructive || text === initialValue) {
+      onCancel();
+    } else {
+      setIsConfirmingDiscard(true);
+    }
+  }
+
+  useImperativeHandle(ref, () => ({ requestClose }));
 
   useEffect(() => {
     const timeoutId = setTimeout(() => fieldRef.current?.focus(), FOCUS_DELAY_MS);
@@ -75,23 +82,12 @@ export function TextPrompt({
         onSubmitEditing={handleSubmit}
       />
       {isConfirmingDiscard ? (
-        <>
-          <Text role="alert" variant="bodyStrong">
-            Discard changes?
-          </Text>
-          <OverlayButtons
-            isDestructive
-            cancelLabel="Keep editing"
-            confirmLabel="Discard"
-            onCancel={() => setIsConfirmingDiscard(false)}
-            onConfirm={onCancel}
-          />
-        </>
+        <DiscardQuestion onKeep={() => setIsConfirmingDiscard(false)} onDiscard={onCancel} />
       ) : (
         <OverlayButtons
           confirmLabel={confirmLabel}
           isDestructive={isDestructive}
-          onCancel={onCancel}
+          onCancel={requestClose}
           onConfirm={handleSubmit}
         />
       )}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getButtonColors, type ButtonVariant } from '@/components/ui/buttonColors';
+import { getButtonColors, type ButtonVariant } from '@/components/ui/getButtonColors';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';

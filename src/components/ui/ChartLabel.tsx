@@ -1,12 +1,8 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { Text, type TextProps } from '@/components/ui/Text';
-import { MAX_FONT_SCALE, TEXT_VARIANTS } from '@/theme/typography';
-
-export function useChartFontScale(): number {
-  return Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE.fixed);
-}
+import { useChartFontScale } from '@/components/ui/useChartFontScale';
+import { TEXT_VARIANTS } from '@/theme/typography';
 
 /**
  * Text in a box of fixed size. It applies the font scale itself, because on Android

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getButtonColors } from '@/components/ui/buttonColors';
+import { getButtonColors } from '@/components/ui/getButtonColors';
 import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/theme/colors';
 import { useTheme } from '@/theme/theme';

@@ -1,6 +1,5 @@
 import {
   createSlot,
-  isDuplicateSlot,
   validateSlot,
   type SlotInput,
   type TimetableSlot,
@@ -28,11 +27,7 @@ export function createSlotActions(context: ActionContext): SlotActions {
       return { status: 'invalid', errors };
     }
     const nextSlots = upsertRecord(slots, createSlot(slotId, firstDay, input));
-    const courseSlots = nextSlots.filter((slot) => slot.courseId === input.courseId);
-    // These get new IDs on each call, so only the filter makes a repeated save idempotent.
-    const otherSlots = otherDays
-      .map((day) => createSlot(generateId(), day, input))
-      .filter((otherSlot) => !courseSlots.some((slot) => isDuplicateSlot(slot, otherSlot)));
+    const otherSlots = otherDays.map((day) => createSlot(generateId(), day, input));
     return commitValue('slots', nextSlots.concat(otherSlots));
   }
 

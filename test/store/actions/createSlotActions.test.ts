@@ -30,13 +30,13 @@ describe('saveSlots', () => {
     ]);
   });
 
-  test('creates one slot per day when called twice', () => {
+  test('saves every day, also one that already has the same class', () => {
     const { actions, getState } = createSlotStore();
 
-    actions.saveSlots('new', { ...INPUT, days: [1, 3, 5] });
-    actions.saveSlots('new', { ...INPUT, days: [1, 3, 5] });
+    actions.saveSlots('first', { ...INPUT, days: [3] });
+    actions.saveSlots('second', { ...INPUT, days: [1, 3] });
 
-    expect(getState().slots.map((slot) => slot.day)).toEqual([1, 3, 5]);
+    expect(getState().slots.map((slot) => slot.day)).toEqual([3, 1, 3]);
   });
 
   test('updates an existing slot', () => {

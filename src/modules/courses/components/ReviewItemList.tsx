@@ -71,10 +71,12 @@ export function ReviewItemList({
       renderItem={renderEntry}
       ListHeaderComponent={
         <SectionHeader title={`${formatCount(foundItems.length, 'topic')} found`}>
-          <TextButton
-            label={hasSelection ? 'Select none' : 'Select all'}
-            onPress={() => onSelectAll(!hasSelection)}
-          />
+          {(hasSelection || foundItems.some((item) => !item.isInCourse)) && (
+            <TextButton
+              label={hasSelection ? 'Select none' : 'Select all'}
+              onPress={() => onSelectAll(!hasSelection)}
+            />
+          )}
         </SectionHeader>
       }
     />

@@ -42,7 +42,11 @@ export function SyllabusReviewStep({ items, setItems, onAdd }: SyllabusReviewSte
   );
 
   function handleSelectAll(isSelected: boolean): void {
-    setItems(items.map((item) => (isFoundTopic(item) ? { ...item, isSelected } : item)));
+    setItems(
+      items.map((item) =>
+        isFoundTopic(item) ? { ...item, isSelected: isSelected && !item.isInCourse } : item,
+      ),
+    );
   }
 
   function handleCloseEditor(): void {

@@ -3,7 +3,7 @@ import { useCallback, useState } from 'react';
 type RetainedTopicIds = {
   retainedTopicIds: ReadonlySet<string>;
   retainTopic: (topicId: string) => void;
-  releaseTopics: () => void;
+  clearRetainedTopics: () => void;
 };
 
 const NO_IDS: ReadonlySet<string> = new Set();
@@ -15,6 +15,6 @@ export function useRetainedTopicIds(): RetainedTopicIds {
     (topicId: string) => setRetainedTopicIds((ids) => new Set(ids).add(topicId)),
     [],
   );
-  const releaseTopics = useCallback(() => setRetainedTopicIds(NO_IDS), []);
-  return { retainedTopicIds, retainTopic, releaseTopics };
+  const clearRetainedTopics = useCallback(() => setRetainedTopicIds(NO_IDS), []);
+  return { retainedTopicIds, retainTopic, clearRetainedTopics };
 }

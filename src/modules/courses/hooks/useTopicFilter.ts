@@ -14,11 +14,11 @@ type TopicFilter = {
 
 export function useTopicFilter(topics: readonly Topic[]): TopicFilter {
   const [selectedStatus, setSelectedStatus] = useState<TopicStatus | null>(null);
-  const { retainedTopicIds, retainTopic, releaseTopics } = useRetainedTopicIds();
+  const { retainedTopicIds, retainTopic, clearRetainedTopics } = useRetainedTopicIds();
 
   function selectStatus(status: TopicStatus | null): void {
     setSelectedStatus(status);
-    releaseTopics();
+    clearRetainedTopics();
   }
 
   const visibleTopics =

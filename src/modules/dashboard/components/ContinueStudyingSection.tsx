@@ -26,8 +26,8 @@ export function ContinueStudyingSection({
 }: ContinueStudyingSectionProps): ReactNode {
   const topics = useStoreState((state) => state.topics);
   const columnStyle = useTextColumnStyle();
-  const { retainedTopicIds, retainTopic, releaseTopics } = useRetainedTopicIds();
-  useFocusEffect(releaseTopics);
+  const { retainedTopicIds, retainTopic, clearRetainedTopics } = useRetainedTopicIds();
+  useFocusEffect(clearRetainedTopics);
 
   const courseTopics = listTopicsToContinue({ courses, topics, retainedTopicIds, today });
   if (courseTopics.length === 0) {

@@ -3,7 +3,7 @@ import { countMinutesBetween, type ClockTime, type TimeRange } from '@/lib/clock
 import { DAYS_PER_WEEK, formatWeekday, type Weekday } from '@/lib/weekday';
 import type { ScheduledClass } from '@/modules/timetable/model/scheduledClass';
 
-export type ClassTiming =
+type ClassTiming =
   | { phase: 'finished' }
   | { phase: 'running'; percent: number; minutesLeft: number }
   | { phase: 'next'; minutesUntilStart: number }

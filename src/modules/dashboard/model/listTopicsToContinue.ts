@@ -11,7 +11,7 @@ type TopicSelection = {
   today: CalendarDate;
 };
 
-export type CourseTopic = { course: Course; topic: Topic };
+type CourseTopic = { course: Course; topic: Topic };
 
 const MAX_TOPIC_COUNT = 3;
 

@@ -6,11 +6,11 @@ import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { EqualColumns } from '@/components/ui/EqualColumns';
 import { ClassAgendaSection } from '@/modules/dashboard/components/ClassAgendaSection';
 import { ContinueStudyingSection } from '@/modules/dashboard/components/ContinueStudyingSection';
+import { DashboardEmptyState } from '@/modules/dashboard/components/DashboardEmptyState';
 import { DashboardHeader } from '@/modules/dashboard/components/DashboardHeader';
 import { ExamsSection } from '@/modules/dashboard/components/ExamsSection';
 import { TopicCompletionTile } from '@/modules/dashboard/components/TopicCompletionTile';
 import { WeeklyStudyTile } from '@/modules/dashboard/components/WeeklyStudyTile';
-import { Welcome } from '@/modules/dashboard/components/Welcome';
 import { NoteDraftBanner } from '@/modules/notes/components/NoteDraftBanner';
 import { TimerCard } from '@/modules/study/components/TimerCard';
 import { useCurrentDate } from '@/services/clock';
@@ -39,7 +39,7 @@ export function DashboardScreen(): ReactNode {
                 <WeeklyStudyTile today={today} />
               </View>
             )}
-            <Welcome />
+            <DashboardEmptyState />
           </>
         ) : (
           <>

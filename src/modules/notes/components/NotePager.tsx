@@ -16,7 +16,7 @@ function createOpenHandler(note: Note | undefined): (() => void) | undefined {
 
 export function NotePager({ note }: { note: Note }): ReactNode {
   const notes = useStoreState((state) => state.notes);
-  const { position, noteCount, previousNote, nextNote } = getNoteSequence(notes, note);
+  const { noteNumber, noteCount, previousNote, nextNote } = getNoteSequence(notes, note);
   if (noteCount === 1) {
     return null;
   }
@@ -30,7 +30,7 @@ export function NotePager({ note }: { note: Note }): ReactNode {
           onPress={createOpenHandler(previousNote)}
         />
         <Text variant="label" color="muted" isTabular isCentered>
-          Note {position} of {noteCount}
+          Note {noteNumber} of {noteCount}
         </Text>
         <IconButton
           accessibleName="Next note"

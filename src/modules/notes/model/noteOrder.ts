@@ -14,9 +14,9 @@ export function listCourseNotes(notes: readonly Note[], courseId: string): Note[
   return sortNotes(notes.filter((note) => note.courseId === courseId));
 }
 
-export type NoteSequence = {
+type NoteSequence = {
   /** Counted from 1 at the course's oldest note. */
-  position: number;
+  noteNumber: number;
   noteCount: number;
   previousNote: Note | undefined;
   nextNote: Note | undefined;
@@ -27,7 +27,7 @@ export function getNoteSequence(notes: readonly Note[], note: Note): NoteSequenc
   const courseNotes = listCourseNotes(notes, note.courseId).reverse();
   const index = courseNotes.indexOf(note);
   return {
-    position: index + 1,
+    noteNumber: index + 1,
     noteCount: courseNotes.length,
     previousNote: courseNotes[index - 1],
     nextNote: courseNotes[index + 1],

@@ -5,7 +5,7 @@ import { loadData } from '@/storage/loadData';
 import { resetCorruptData } from '@/storage/recovery';
 import { createAppStore, type AppStore } from '@/store/createAppStore';
 
-export type OpenStoreResult =
+type OpenStoreResult =
   | { status: 'opened'; store: AppStore }
   | { status: 'corrupt'; report: StorageReport; preferences: Preferences; resetData: () => boolean }
   | { status: 'newer_version' }

@@ -3,8 +3,9 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { ROUTES } from '@/components/navigation/routes';
-import { ChartLabel, useChartFontScale } from '@/components/ui/ChartLabel';
+import { ChartLabel } from '@/components/ui/ChartLabel';
 import { Touchable } from '@/components/ui/Touchable';
+import { useChartFontScale } from '@/components/ui/useChartFontScale';
 import type { TimeFormat } from '@/lib/clockTime';
 import { getMinuteOffset } from '@/modules/timetable/components/gridMetrics';
 import type { GridBlock } from '@/modules/timetable/model/gridLayout';

@@ -3,7 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { DateTimeField } from '@/components/form/DateTimeField';
 import type { FieldBinding } from '@/components/form/fieldTypes';
 import { EqualColumns } from '@/components/ui/EqualColumns';
-import type { ClockTime, TimeFormat, TimeRange } from '@/lib/clockTime';
+import { fromMinuteOfDay, type ClockTime, type TimeFormat, type TimeRange } from '@/lib/clockTime';
+import { MINUTES_PER_DAY } from '@/lib/duration';
 import { shiftEndTime } from '@/modules/timetable/model/slotDefaults';
 import { useTimeFormat } from '@/store/selectorHooks';
 
@@ -13,7 +14,7 @@ type TimeRangeFieldsProps = {
 };
 
 const FIELD_MIN_WIDTHS: Record<TimeFormat, number> = { '24h': 112, '12h': 132 };
-const LAST_END_TIME = '23:59';
+const LAST_END_TIME = fromMinuteOfDay(MINUTES_PER_DAY);
 
 export function TimeRangeFields({ startField, endField }: TimeRangeFieldsProps): ReactNode {
   const timeFormat = useTimeFormat();

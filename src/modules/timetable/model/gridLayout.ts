@@ -18,7 +18,7 @@ type GridLayout = { days: GridDay[]; hourRange: HourRange };
 const DEFAULT_HOUR_RANGE: HourRange = { startHour: 8, endHour: 17 };
 const FRIDAY = 5;
 /** A shorter class is drawn this long, which fits one line of text. */
-export const MIN_BLOCK_MINUTES = 15;
+const MIN_BLOCK_MINUTES = 15;
 
 function createInterval(scheduledClass: ScheduledClass): ClassInterval {
   const { startTime, endTime } = scheduledClass.slot;

@@ -33,6 +33,13 @@ describe('review', () => {
     expect(getCheckbox('Routing')).toHaveTextContent(/Already in this course/);
   });
 
+  test('leaves a topic of the course out of Select all', async () => {
+    await reviewSyllabus(SYLLABUS, ['routing']);
+    await pressButton('Select none');
+    await pressButton('Select all');
+    expect(getCheckbox('Routing')).not.toBeChecked();
+  });
+
   test('lists a skipped line with its reason', async () => {
     await reviewSyllabus();
     expect(getCheckbox('Services')).toHaveTextContent(/Heading/);

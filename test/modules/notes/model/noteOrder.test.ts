@@ -23,9 +23,9 @@ describe('getNoteSequence', () => {
     [1, oldest, undefined, middle],
     [2, middle, oldest, newest],
     [3, newest, middle, undefined],
-  ])('locates note %i of its course', (position, note, previousNote, nextNote) => {
+  ])('locates note %i of its course', (noteNumber, note, previousNote, nextNote) => {
     expect(getNoteSequence(notes, note)).toEqual({
-      position,
+      noteNumber,
       noteCount: 3,
       previousNote,
       nextNote,

@@ -104,3 +104,11 @@ describe('without active courses', () => {
     });
   });
 });
+
+test('preselects no other course when the requested one is archived', async () => {
+  const courses = [buildArchivedCourse(), buildCourse({ code: 'SEO110' })];
+  await renderApp({ route: `/note/new?courseId=${COURSE_ID}`, data: { courses } });
+  expect(screen.getByRole('button', { name: 'Course' })).toHaveAccessibilityValue({
+    text: 'Not chosen',
+  });
+});

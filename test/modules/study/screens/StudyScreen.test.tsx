@@ -130,9 +130,9 @@ describe('target', () => {
     expect(storage.writtenKeys).toEqual([]);
   });
 
-  test('asks before a tap outside discards an edit', async () => {
+  test.each(['Close', 'Cancel'])('asks before %s discards an edit', async (buttonName) => {
     await enterTarget('12');
-    await pressButton('Close');
+    await pressButton(buttonName);
     expect(screen.getByRole('alert', { name: 'Discard changes?' })).toBeOnTheScreen();
     expect(screen.getByLabelText('Hours per week')).toHaveDisplayValue('12');
   });

@@ -1,7 +1,7 @@
 import { OUTLINE_LEVELS } from '@/modules/courses/model/syllabus/outlineLevels';
 
 /** The nesting level of a marker and the text that follows it. */
-export type MarkerMatch = { level: number; text: string };
+type MarkerMatch = { level: number; text: string };
 
 const HEADING = /^(#{1,6})\s+/;
 

@@ -27,7 +27,7 @@ export type SourceLine = { text: string; skipReason: SkipReason | null };
  * heading starts with `#`, unit with a label such as "Week 2", and item with a bullet or list
  * number. plain has no marker. paragraph is a run of topics with separators between them.
  */
-export type LineKind = 'heading' | 'unit' | 'item' | 'plain' | 'paragraph';
+type LineKind = 'heading' | 'unit' | 'item' | 'plain' | 'paragraph';
 
 export type OutlineLine = {
   kind: LineKind;

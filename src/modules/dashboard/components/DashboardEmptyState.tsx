@@ -14,7 +14,7 @@ import { useStoreState } from '@/store/StoreContext';
 import { SPACING } from '@/theme/tokens';
 
 /** Shown while there is no active course: on a fresh install, and between terms. */
-export function Welcome(): ReactNode {
+export function DashboardEmptyState(): ReactNode {
   const hasArchivedCourses = useStoreState((state) => state.courses.length > 0);
   return (
     <Column gap="xxl" style={styles.container}>
