@@ -19,7 +19,7 @@ export function NotFoundScreen({ subject }: NotFoundScreenProps): ReactNode {
         <EmptyState
           icon="compass"
           title={`${subject} not found`}
-          message="It may have been deleted, or the link is out of date."
+          message="It may have been deleted."
         >
           <Button label="Go back" onPress={closeScreen} />
         </EmptyState>

@@ -6,12 +6,10 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { TileIllustration } from '@/components/ui/TileIllustration';
-import type { Tone } from '@/theme/colors';
 import { SPACING } from '@/theme/tokens';
 
 export type EmptyStateProps = {
   icon: IconName;
-  tone?: Tone;
   title: string;
   message: string;
   /** For an empty state inside a card. */
@@ -22,7 +20,6 @@ export type EmptyStateProps = {
 
 export function EmptyState({
   icon,
-  tone,
   title,
   message,
   isCompact,
@@ -31,9 +28,9 @@ export function EmptyState({
   return (
     <Column style={[styles.container, isCompact ? styles.compact : styles.regular]}>
       {isCompact ? (
-        <IconTile icon={icon} tone={tone} />
+        <IconTile icon={icon} />
       ) : (
-        <TileIllustration tone={tone}>
+        <TileIllustration>
           <Icon name={icon} color="inverse" size="xl" />
         </TileIllustration>
       )}

@@ -2,12 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
-import type { Tone } from '@/theme/colors';
 import { useTheme } from '@/theme/theme';
 import { RADIUS, SPACING } from '@/theme/tokens';
 
 type TileIllustrationProps = {
-  tone?: Tone;
   /** With icons, the side tiles move outward to show them. */
   sideIcons?: { left: IconName; right: IconName };
   /** The content of the center tile. */
@@ -18,11 +16,7 @@ const CENTER_TILE_SIZE = 84;
 const SIDE_TILE_SIZE = 68;
 
 /** A filled tile in front of two tilted pastel ones. */
-export function TileIllustration({
-  tone = 'primary',
-  sideIcons,
-  children,
-}: TileIllustrationProps): ReactNode {
+export function TileIllustration({ sideIcons, children }: TileIllustrationProps): ReactNode {
   const { container, foreground } = useTheme().colors;
   const overlap = sideIcons ? SPACING.md : SIDE_TILE_SIZE - SPACING.xl;
   return (
@@ -34,7 +28,7 @@ export function TileIllustration({
         style={[
           styles.tile,
           styles.center,
-          { backgroundColor: foreground[tone], marginHorizontal: -overlap },
+          { backgroundColor: foreground.primary, marginHorizontal: -overlap },
         ]}
       >
         {children}

@@ -46,6 +46,11 @@ export function CourseDetail({ course, onDirtyChange }: CourseDetailProps): Reac
     inputRef.current?.focus();
   }
 
+  function handleTopicAdded(): void {
+    handleClearFilter();
+    inputRef.current?.focus();
+  }
+
   function handlePasteSyllabus(): void {
     router.navigate(ROUTES.syllabus(course.id));
   }
@@ -79,11 +84,11 @@ export function CourseDetail({ course, onDirtyChange }: CourseDetailProps): Reac
           courseId={course.id}
           focusRef={inputRef}
           onDirtyChange={onDirtyChange}
-          onAdded={handleClearFilter}
+          onAdded={handleTopicAdded}
           onClose={() => setIsAdding(false)}
         />
       )}
-      {hasTopics && (
+      {visibleTopics.length > 0 && (
         <Text variant="caption" color="muted" isCentered>
           Touch and hold a topic to rename, move or delete it.
         </Text>

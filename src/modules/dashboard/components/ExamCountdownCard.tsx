@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { useTextColumnStyle } from '@/components/ui/useTextColumnStyle';
 import type { CalendarDate } from '@/lib/calendarDate';
 import { formatShortDate } from '@/lib/dateFormat';
+import { preventLineBreaks } from '@/lib/preventLineBreaks';
 import {
   formatCountdown,
   getCountdownTone,
@@ -63,7 +64,7 @@ export const ExamCountdownCard = memo(function ExamCountdownCard({
             <Text variant="label" color={tone}>
               {course.code}
             </Text>
-            {` · ${dateText}`}
+            {` · ${preventLineBreaks(dateText)}`}
           </Text>
         </Column>
         <CountdownFigure daysLeft={daysLeft} tone={tone} isLarge={isLarge} />

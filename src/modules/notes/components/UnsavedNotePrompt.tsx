@@ -33,7 +33,7 @@ export function UnsavedNotePrompt({
     <Screen>
       <StackHeader />
       <ScreenScrollView>
-        <EmptyState icon="create" tone="warning" title="You have an unsaved note" message={message}>
+        <EmptyState icon="create" title="You have an unsaved note" message={message}>
           <Column gap="md">
             {children}
             <Button label="Discard" variant="tinted" tone="danger" onPress={handleDiscard} />

@@ -39,7 +39,7 @@ export function CorruptDataScreen({
       <ScreenScrollView>
         <EmptyState
           icon="construct"
-          tone="warning"
+
           title="Some data could not be read"
           message="Resetting removes only the damaged part, and keeps a backup of it on this phone."
         />

@@ -19,13 +19,11 @@ const EXPLANATIONS: Record<FailureCause, EmptyStateProps> = {
   },
   storage_unavailable: {
     icon: 'file-tray',
-    tone: 'warning',
     title: 'Could not open your data',
     message: 'Check that your phone has free space, then try again. Nothing has been deleted.',
   },
   render_error: {
     icon: 'alert-circle',
-    tone: 'warning',
     title: 'Something went wrong',
     message: 'This screen could not be shown. Everything you saved is still on your phone.',
   },
