@@ -26,4 +26,6 @@ module.exports = {
   ],
   // The first test of a file also pays for transforming the app's modules.
   testTimeout: 120_000,
+  // Each screen test file loads React Native anew, so a worker's heap would grow past 2 GB.
+  workerIdleMemoryLimit: '600MB',
 };
