@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
 import { DetailTitle } from '@/components/ui/DetailTitle';
+import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { isActiveCourse, type Course } from '@/domain/course';
@@ -22,7 +22,7 @@ export function CourseOverview({ course }: { course: Course }): ReactNode {
         {course.description !== '' && <CourseDescription description={course.description} />}
       </Column>
       {!isActiveCourse(course) && (
-        <Card density="list">
+        <ListCard>
           <ListRow icon="archive" tone="muted" title="Archived" subtitle="Notes are kept">
             <Button
               label="Restore"
@@ -31,7 +31,7 @@ export function CourseOverview({ course }: { course: Course }): ReactNode {
               onPress={() => restoreCourse(course.id)}
             />
           </ListRow>
-        </Card>
+        </ListCard>
       )}
     </Column>
   );

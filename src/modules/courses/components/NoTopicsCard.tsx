@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ListCard } from '@/components/ui/ListCard';
 
 type NoTopicsCardProps = {
   isFiltered: boolean;
@@ -16,7 +16,7 @@ export function NoTopicsCard({
   onPasteSyllabus,
 }: NoTopicsCardProps): ReactNode {
   return (
-    <Card density="list">
+    <ListCard>
       {isFiltered ? (
         <EmptyState
           isCompact
@@ -36,6 +36,6 @@ export function NoTopicsCard({
           <Button label="Paste syllabus" onPress={onPasteSyllabus} />
         </EmptyState>
       )}
-    </Card>
+    </ListCard>
   );
 }

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 
 import { ROUTES } from '@/components/navigation/routes';
-import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
+import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { TextButton } from '@/components/ui/TextButton';
@@ -42,14 +42,14 @@ export const LatestNotesSection = memo(function LatestNotesSection({
       </SectionHeader>
       <Column gap="md">
         {courseNotes.length === 0 && (
-          <Card density="list">
+          <ListCard>
             <ListRow
               icon="document-text"
               tone="muted"
               title="No notes yet"
               subtitle="Write down what you learn in class"
             />
-          </Card>
+          </ListCard>
         )}
         {courseNotes.slice(0, LATEST_NOTE_COUNT).map((note) => (
           <NoteListItem key={note.id} note={note} today={today} />

@@ -2,8 +2,8 @@ import { router, useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ROUTES } from '@/components/navigation/routes';
-import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { ListCard } from '@/components/ui/ListCard';
 import { PressableRow } from '@/components/ui/PressableRow';
 import { getDraftTitle } from '@/modules/notes/model/getDraftTitle';
 import { useStoreState } from '@/store/StoreContext';
@@ -17,7 +17,7 @@ export function NoteDraftBanner(): ReactNode {
     return null;
   }
   return (
-    <Card density="list">
+    <ListCard>
       <PressableRow
         icon="create"
         tone="warning"
@@ -27,6 +27,6 @@ export function NoteDraftBanner(): ReactNode {
       >
         <Icon name="chevron-forward" color="muted" size="sm" />
       </PressableRow>
-    </Card>
+    </ListCard>
   );
 }

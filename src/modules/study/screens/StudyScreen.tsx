@@ -6,8 +6,8 @@ import { ScreenList } from '@/components/layout/ScreenList';
 import { ROUTES } from '@/components/navigation/routes';
 import { TabHeader } from '@/components/navigation/TabHeader';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
+import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { TextButton } from '@/components/ui/TextButton';
@@ -63,14 +63,14 @@ export function StudyScreen(): ReactNode {
           </Column>
         }
         ListEmptyComponent={
-          <Card density="list">
+          <ListCard>
             <ListRow
               icon="book"
               tone="muted"
               title="No sessions this week"
               subtitle="Start the timer or add a session"
             />
-          </Card>
+          </ListCard>
         }
       />
     </Screen>

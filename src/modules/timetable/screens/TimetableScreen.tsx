@@ -6,10 +6,10 @@ import { ScreenToolbar } from '@/components/layout/ScreenToolbar';
 import { ROUTES } from '@/components/navigation/routes';
 import { TabHeader } from '@/components/navigation/TabHeader';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { CardSeparator } from '@/components/ui/CardSeparator';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
+import { ListCard } from '@/components/ui/ListCard';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { TIMETABLE_VIEWS, type TimetableView } from '@/domain/preferences';
@@ -35,7 +35,7 @@ export function TimetableScreen(): ReactNode {
 
   const emptyPrompt = (
     <>
-      <Card density="list">
+      <ListCard>
         <EmptyState
           isCompact
           icon="calendar"
@@ -44,7 +44,7 @@ export function TimetableScreen(): ReactNode {
         >
           <Button label="Add your first class" icon="add" onPress={openSlotForm} />
         </EmptyState>
-      </Card>
+      </ListCard>
       <CardSeparator />
     </>
   );
