@@ -9,7 +9,9 @@ export type TimeRange = { startTime: ClockTime; endTime: ClockTime };
 export const TIME_FORMATS = ['24h', '12h'] as const;
 export type TimeFormat = (typeof TIME_FORMATS)[number];
 
-const TIME_PATTERN = /^(?:[01]\d|2[0-3]):[0-5]\d$/;
+export const TIME_PATTERN_SOURCE = /(?:[01]\d|2[0-3]):[0-5]\d/.source;
+
+const TIME_PATTERN = new RegExp(`^${TIME_PATTERN_SOURCE}$`);
 
 export function isClockTime(value: unknown): value is ClockTime {
   return typeof value === 'string' && TIME_PATTERN.test(value);

@@ -1,6 +1,7 @@
 import { normalizeNote, validateNote, type Note, type NoteInput } from '@/domain/note';
 import { isDraftSaved, type NoteDraft } from '@/domain/noteDraft';
 import { hasErrors } from '@/domain/validation';
+import { formatConflictMessage, validateUnusedId } from '@/domain/versionConflict';
 import { findById, insertRecord, removeRecord, upsertRecord } from '@/lib/records';
 import { getCurrentTimestamp } from '@/lib/timestamp';
 import { tryWrite, writeJson } from '@/storage/jsonStorage';
@@ -15,8 +16,6 @@ export type NoteActions = {
   saveNoteDraft: (draft: NoteDraft) => ActionResult;
   discardNoteDraft: () => ActionResult;
 };
-
-const NEWER_VERSION_MESSAGE = 'A newer version of this note is saved';
 
 export function createNoteActions(context: ActionContext): NoteActions {
   const { storage, getState, commitChanges, commitValue, deleteStaleKey, offerUndo } = context;
@@ -43,13 +42,10 @@ export function createNoteActions(context: ActionContext): NoteActions {
 
   function restoreNote(note: Note, index: number): ActionResult {
     const { courses, notes, noteDraft } = getState();
-    const errors = validateNote(note, courses);
+    // Saving a draft of the deleted note creates its ID again.
+    const errors = { ...validateNote(note, courses), id: validateUnusedId(note.id, notes, 'note') };
     if (hasErrors(errors)) {
       return { status: 'invalid', errors };
-    }
-    // Saving a draft of the deleted note creates its ID again.
-    if (findById(notes, note.id)) {
-      return { status: 'invalid', errors: { id: NEWER_VERSION_MESSAGE } };
     }
     // A draft begun after the deletion would load as stale unless it is based on the restored note.
     if (noteDraft && isDraftSaved(noteDraft, [note])) {
@@ -81,7 +77,7 @@ export function createNoteActions(context: ActionContext): NoteActions {
     const nextDraft =
       noteDraft?.noteId === draft.noteId ? { ...noteDraft, input: draft.input } : draft;
     if (isDraftSaved(nextDraft, notes)) {
-      return { status: 'invalid', errors: { noteId: NEWER_VERSION_MESSAGE } };
+      return { status: 'invalid', errors: { noteId: formatConflictMessage('note') } };
     }
     // Keeps `toast`, because an autosave must not hide the failure of `saveNote`.
     return commitChanges({ noteDraft: nextDraft, toast }, () =>

@@ -5,6 +5,7 @@ import {
   type StudySession,
 } from '@/domain/studySession';
 import { hasErrors } from '@/domain/validation';
+import { validateUnusedId } from '@/domain/versionConflict';
 import { getCurrentDate, getWeekStart, type CalendarDate } from '@/lib/calendarDate';
 import { findById, insertRecord, removeRecord, upsertRecord } from '@/lib/records';
 import { getCurrentTimestamp } from '@/lib/timestamp';
@@ -49,16 +50,12 @@ export function createSessionActions(context: ActionContext): SessionActions {
 
   function restoreSession(session: StudySession, index: number): ActionResult {
     const { courses, sessions } = getState();
-    const errors = validateSession(session.id, session, {
-      courses,
-      sessions,
-      today: getCurrentDate(),
-    });
+    const errors = {
+      ...validateSession(session.id, session, { courses, sessions, today: getCurrentDate() }),
+      id: validateUnusedId(session.id, sessions, 'session'),
+    };
     if (hasErrors(errors)) {
       return { status: 'invalid', errors };
-    }
-    if (findById(sessions, session.id)) {
-      return { status: 'invalid', errors: { id: 'A newer version of this session is saved' } };
     }
     return commitValue('sessions', insertRecord(sessions, session, index));
   }

@@ -5,6 +5,7 @@ import {
   type TimetableSlot,
 } from '@/domain/timetableSlot';
 import { hasErrors } from '@/domain/validation';
+import { validateUnusedId } from '@/domain/versionConflict';
 import { findById, insertRecord, removeRecord, upsertRecord } from '@/lib/records';
 import { WEEKDAYS } from '@/lib/weekday';
 import type { ActionContext } from '@/store/createActionContext';
@@ -33,12 +34,12 @@ export function createSlotActions(context: ActionContext): SlotActions {
 
   function restoreSlot(slot: TimetableSlot, index: number): ActionResult {
     const { courses, slots } = getState();
-    const errors = validateSlot({ ...slot, days: [slot.day] }, courses);
+    const errors = {
+      ...validateSlot({ ...slot, days: [slot.day] }, courses),
+      id: validateUnusedId(slot.id, slots, 'class'),
+    };
     if (hasErrors(errors)) {
       return { status: 'invalid', errors };
-    }
-    if (findById(slots, slot.id)) {
-      return { status: 'invalid', errors: { id: 'A newer version of this class is saved' } };
     }
     return commitValue('slots', insertRecord(slots, slot, index));
   }
