@@ -12,6 +12,11 @@ export function useStoreState<Value>(selector: (state: StoreState) => Value): Va
   return useStore(useRequiredContext(StoreContext, 'StoreContext'), selector);
 }
 
+/** For an event handler that reads the state. Unlike `useStoreState`, it causes no render. */
+export function useStateGetter(): () => StoreState {
+  return useRequiredContext(StoreContext, 'StoreContext').getState;
+}
+
 export function useActions(): StoreActions {
   return useRequiredContext(StoreContext, 'StoreContext').actions;
 }

@@ -6,7 +6,7 @@ import { useConfirmation } from '@/components/overlay/ConfirmationProvider';
 import { IconButton } from '@/components/ui/IconButton';
 import { isActiveCourse, type Course } from '@/domain/course';
 import { describeCourseDeletion } from '@/modules/courses/model/describeCourseDeletion';
-import { useActions, useStoreState } from '@/store/StoreContext';
+import { useActions, useStateGetter } from '@/store/StoreContext';
 
 type CourseActionButtonsProps = { course: Course; onDeleteConfirmed: () => void };
 
@@ -14,16 +14,14 @@ export function CourseActionButtons({
   course,
   onDeleteConfirmed,
 }: CourseActionButtonsProps): ReactNode {
-  const topics = useStoreState((state) => state.topics);
-  const slots = useStoreState((state) => state.slots);
-  const notes = useStoreState((state) => state.notes);
+  const getState = useStateGetter();
   const { archiveCourse } = useActions();
   const requestConfirmation = useConfirmation();
 
   function handleDelete(): void {
     requestConfirmation({
       title: `Delete ${course.code}?`,
-      message: describeCourseDeletion(course.id, { topics, slots, notes }),
+      message: describeCourseDeletion(course.id, getState()),
       confirmLabel: 'Delete',
       onConfirm: onDeleteConfirmed,
     });

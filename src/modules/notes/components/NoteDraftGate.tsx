@@ -9,14 +9,14 @@ import { useStoreState } from '@/store/StoreContext';
 
 /** There is one draft, so an earlier one is continued or discarded before a form overwrites it. */
 export function NoteDraftGate({ children }: { children: ReactNode }): ReactNode {
-  const draft = useStoreState((state) => state.noteDraft);
-  // Once the form is open, the stored draft is its own.
   const [isFormOpen, setIsFormOpen] = useState(false);
+  // Once the form is open, the stored draft is its own.
+  const draft = useStoreState((state) => (isFormOpen ? null : state.noteDraft));
   if (!isFormOpen && !draft) {
     setIsFormOpen(true);
   }
 
-  if (isFormOpen || !draft) {
+  if (!draft) {
     return children;
   }
   return (

@@ -14,9 +14,8 @@ import { useCourse } from '@/store/selectorHooks';
 import { useStoreState } from '@/store/StoreContext';
 
 export function NoteDraftScreen(): ReactNode {
-  const storedDraft = useStoreState((state) => state.noteDraft);
   const [openedDraft, setOpenedDraft] = useState<NoteDraft | null>(null);
-  const draft = openedDraft ?? storedDraft;
+  const draft = useStoreState((state) => openedDraft ?? state.noteDraft);
   const draftCourse = useCourse(draft?.input.courseId);
   const defaultCourseId = useDefaultCourseId();
   const isFocused = useIsFocused();
